@@ -1,0 +1,45 @@
+import { advanceSignal, applyFixToTracker } from '../../recording/signal';
+import { chainTransition, createTransition } from '../../recording/transition';
+import type { Transition } from '../../recording/types';
+import type { Fix } from '../../tracking/types';
+import { advanceCountdown, startRace, stopRace } from './lifecycle';
+import { isRaceActive, type RaceEvent, type RaceState } from './raceState';
+import { recordSample } from './recordSample';
+import { selectElapsedMs } from './selectors';
+import { announceProgress } from './updates';
+
+/** A timed update waits this long for a fix, which may add a split to the same utterance. */
+const UPDATE_FIX_TIMEOUT_MS = 1000;
+
+function applyFix(previousState: RaceState, fix: Fix): Transition<RaceState> {
+  const { state: trackedState, samples } = applyFixToTracker(previousState, fix);
+  let transition = advanceCountdown(trackedState, fix.timeMs);
+  for (const sample of samples) {
+    transition = chainTransition(transition, (state) => recordSample(state, sample));
+  }
+  return chainTransition(transition, (state) => announceProgress(state, state.progress.t));
+}
+
+function applyTick(previousState: RaceState, nowMs: number): Transition<RaceState> {
+  const transition = chainTransition(advanceCountdown(previousState, nowMs), (state) =>
+    advanceSignal(state, nowMs),
+  );
+  return chainTransition(transition, (state) =>
+    announceProgress(state, selectElapsedMs(state, nowMs) - UPDATE_FIX_TIMEOUT_MS),
+  );
+}
+
+/** Applies one event. A tick that changes nothing returns the same state object. */
+export function advanceRace(state: RaceState, event: RaceEvent): Transition<RaceState> {
+  if (!isRaceActive(state)) return createTransition(state);
+  switch (event.type) {
+    case 'fix':
+      return applyFix(state, event.fix);
+    case 'tick':
+      return applyTick(state, event.nowMs);
+    case 'start':
+      return startRace(state, event.nowMs);
+    case 'stop':
+      return stopRace(state, event.nowMs);
+  }
+}

@@ -1,0 +1,75 @@
+import { FIX_TIMEOUT_MS } from '../tracking/fixQuality';
+import {
+  advanceTracker,
+  calculateCurrentSpeedMps,
+  INITIAL_TRACKER,
+  type Sample,
+  type Tracker,
+} from '../tracking/tracker';
+import type { Fix } from '../tracking/types';
+import { createTransition } from './transition';
+import type { Announcement, Transition } from './types';
+
+const PROLONGED_LOSS_MS = 60_000;
+
+const GPS_LOST_ANNOUNCEMENT: Announcement = {
+  text: 'GPS lost',
+  priority: 'queued',
+  haptic: 'warning',
+};
+
+export type SignalStatus = 'available' | 'lost' | 'prolongedLoss';
+
+/** The GPS state that races and workouts share. */
+export type SignalState = {
+  /** Timeline time at which the recording was created. */
+  createdMs: number;
+  tracker: Tracker;
+  signal: SignalStatus;
+  /** Reset only by a current fix, so that steadily late fixes do not repeat the announcement. */
+  isLossAnnounced: boolean;
+};
+
+export function createSignalState(nowMs: number): SignalState {
+  return {
+    createdMs: nowMs,
+    tracker: INITIAL_TRACKER,
+    signal: 'available',
+    isLossAnnounced: false,
+  };
+}
+
+function classifySignal(gapMs: number): SignalStatus {
+  if (gapMs > PROLONGED_LOSS_MS) return 'prolongedLoss';
+  return gapMs > FIX_TIMEOUT_MS ? 'lost' : 'available';
+}
+
+/** Returns the samples that `fix` produces. Any sample ends a loss of signal. */
+export function applyFixToTracker<State extends SignalState>(
+  state: State,
+  fix: Fix,
+): { state: State; samples: Sample[] } {
+  const { tracker, samples } = advanceTracker(state.tracker, fix);
+  const signal = samples.length > 0 ? 'available' : state.signal;
+  return { state: { ...state, tracker, signal }, samples };
+}
+
+/** Updates `signal` from the age of the last accepted fix, and announces each loss once. */
+export function advanceSignal<State extends SignalState>(
+  state: State,
+  nowMs: number,
+): Transition<State> {
+  const lastFixMs = state.tracker.filter.lastAcceptedFix?.timeMs ?? state.createdMs;
+  const signal = classifySignal(nowMs - lastFixMs);
+  const isLost = signal !== 'available';
+  if (signal === state.signal && isLost === state.isLossAnnounced) return createTransition(state);
+  return createTransition(
+    { ...state, signal, isLossAnnounced: isLost },
+    isLost && !state.isLossAnnounced ? [GPS_LOST_ANNOUNCEMENT] : [],
+  );
+}
+
+/** Returns the current speed, or null while GPS is lost. */
+export function selectSpeedMps({ signal, tracker }: SignalState): number | null {
+  return signal === 'available' ? calculateCurrentSpeedMps(tracker) : null;
+}

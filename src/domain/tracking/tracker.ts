@@ -1,0 +1,99 @@
+import { mean } from 'd3-array';
+
+import { filterFix, INITIAL_FIX_FILTER, isReachable, type FixFilter } from './fixFilter';
+import { calculateImpliedSpeedMps, getReportedSpeedMps, type ValidFix } from './fixQuality';
+import { calculateDistanceM, type Position } from './geometry';
+import type { Fix } from './types';
+
+const SPEED_WINDOW_MS = 5000;
+const MAX_REST_SPEED_MPS = 0.5;
+/** Without a reported speed, a smaller displacement over `SPEED_WINDOW_MS` means rest. */
+const MAX_REST_DISPLACEMENT_M = 5;
+/** Reported accuracy is a 68% radius, so drift regularly exceeds a small one. */
+const MIN_REST_RADIUS_M = 8;
+
+/** An accepted fix with its measurements. */
+export type Sample = ValidFix & {
+  speedMps: number;
+  /** Distance since the tracker's first sample, which may precede the start of a recording. */
+  odometerM: number;
+  /** While the boat is at rest, the position from which distance is measured next. */
+  restPosition: Position | null;
+};
+
+export type Tracker = {
+  filter: FixFilter;
+  /** The samples within `SPEED_WINDOW_MS` of the newest, oldest first. */
+  recentSamples: Sample[];
+};
+
+export const INITIAL_TRACKER: Tracker = { filter: INITIAL_FIX_FILTER, recentSamples: [] };
+
+function isAtRest(oldestSample: Sample, lastSample: Sample, fix: ValidFix): boolean {
+  const restRadiusM = Math.max(fix.accuracyM, MIN_REST_RADIUS_M);
+  if (calculateDistanceM(lastSample.restPosition ?? lastSample, fix) > restRadiusM) return false;
+
+  const reportedSpeedMps = getReportedSpeedMps(fix);
+  if (reportedSpeedMps !== null) return reportedSpeedMps < MAX_REST_SPEED_MPS;
+
+  // Android reports speedMps = 0 both at rest and when speed is unavailable.
+  const hasStopped =
+    fix.speedMps === 0 && calculateImpliedSpeedMps(lastSample, fix) < lastSample.speedMps / 2;
+  return (
+    hasStopped ||
+    lastSample.restPosition !== null ||
+    calculateDistanceM(oldestSample, fix) < MAX_REST_DISPLACEMENT_M
+  );
+}
+
+function measureSample(recentSamples: Sample[], fix: ValidFix, nextFix?: ValidFix): Sample {
+  const oldestSample = recentSamples[0];
+  const lastSample = recentSamples.at(-1);
+  const reportedSpeedMps = getReportedSpeedMps(fix);
+
+  if (!oldestSample || !lastSample || !isReachable(lastSample, fix)) {
+    // The first position, or a corrected one. A correction adds speed × time, not its length.
+    const speedMps = reportedSpeedMps ?? calculateImpliedSpeedMps(fix, nextFix ?? fix);
+    const odometerM = lastSample
+      ? lastSample.odometerM + (speedMps * (fix.timeMs - lastSample.timeMs)) / 1000
+      : 0;
+    return { ...fix, speedMps, odometerM, restPosition: null };
+  }
+
+  const origin = lastSample.restPosition ?? { lat: lastSample.lat, lon: lastSample.lon };
+  if (isAtRest(oldestSample, lastSample, fix)) {
+    const speedMps = reportedSpeedMps ?? 0;
+    return { ...fix, speedMps, odometerM: lastSample.odometerM, restPosition: origin };
+  }
+  return {
+    ...fix,
+    speedMps: reportedSpeedMps ?? calculateImpliedSpeedMps(lastSample, fix),
+    odometerM: lastSample.odometerM + calculateDistanceM(origin, fix),
+    restPosition: null,
+  };
+}
+
+/** Returns no sample for a rejected fix, and several when `fix` confirms earlier candidates. */
+export function advanceTracker(
+  tracker: Tracker,
+  fix: Fix,
+): { tracker: Tracker; samples: Sample[] } {
+  let { recentSamples } = tracker;
+  const lastSpeedMps = recentSamples.at(-1)?.speedMps ?? 0;
+  const { filter, acceptedFixes } = filterFix(tracker.filter, fix, lastSpeedMps);
+
+  const samples: Sample[] = [];
+  for (const [index, acceptedFix] of acceptedFixes.entries()) {
+    const sample = measureSample(recentSamples, acceptedFix, acceptedFixes[index + 1]);
+    samples.push(sample);
+    recentSamples = [...recentSamples, sample].filter(
+      ({ timeMs }) => sample.timeMs - timeMs < SPEED_WINDOW_MS,
+    );
+  }
+  return { tracker: { filter, recentSamples }, samples };
+}
+
+/** Returns the rolling five-second mean of the sample speeds. */
+export function calculateCurrentSpeedMps(tracker: Tracker): number | null {
+  return mean(tracker.recentSamples, (sample) => sample.speedMps) ?? null;
+}
