@@ -1,0 +1,4 @@
+export interface OnboardingFlag {
+  isOnboarded(): Promise<boolean>;
+  setOnboarded(isOnboarded: boolean): Promise<void>;
+}
