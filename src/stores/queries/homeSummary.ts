@@ -1,0 +1,30 @@
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import type { Race } from '../../domain/race/types';
+import type { Storage } from '../../services/storage/Storage';
+
+const RECENT_RACE_COUNT = 3;
+
+export type HomeSummary = {
+  recentRaces: Race[];
+  bestRaces: Race[];
+  /** Races and workouts since Monday. */
+  weekDistanceM: number;
+  guidedWorkoutCount: number;
+  customWorkoutCount: number;
+};
+
+export async function loadHomeSummary(
+  storage: Storage,
+  todayEpochMs: number,
+): Promise<HomeSummary> {
+  const workouts = await storage.workouts.listWorkouts();
+  const guidedWorkoutCount = workouts.filter((workout) => workout.builtIn).length;
+  return {
+    recentRaces: await storage.races.listRaces({ limit: RECENT_RACE_COUNT }),
+    bestRaces: await storage.races.listBestRaces(),
+    weekDistanceM: await storage.getTotalDistanceM(startOfISOWeek(todayEpochMs).getTime()),
+    guidedWorkoutCount,
+    customWorkoutCount: workouts.length - guidedWorkoutCount,
+  };
+}
