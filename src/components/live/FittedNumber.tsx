@@ -1,0 +1,45 @@
+import { sum } from 'd3-array';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { TextTone } from '../ui/AppText';
+import { LargeNumber } from '../ui/LargeNumber';
+
+// Advance widths of Barlow Condensed Bold, as a fraction of the font size, with a margin.
+const DIGIT_WIDTH_EM = 0.52;
+const PUNCTUATION_WIDTH_EM = 0.28;
+
+type FittedNumberProps = {
+  text: string;
+  tone?: TextTone;
+  align?: 'left' | 'center';
+  maxSize?: number;
+};
+
+/** Displays `text` at the largest size that fits the free space of its parent. */
+export function FittedNumber({
+  text,
+  tone,
+  align = 'center',
+  maxSize = 190,
+}: FittedNumberProps): ReactNode {
+  const { width, height, onLayout } = useLayoutSize({ width: 120, height: 40 });
+  const widthEm = sum(text, (character) =>
+    /[.:]/.test(character) ? PUNCTUATION_WIDTH_EM : DIGIT_WIDTH_EM,
+  );
+  const size = Math.floor(Math.min(maxSize, height, width / widthEm));
+  return (
+    <View onLayout={onLayout} style={styles.frame}>
+      <LargeNumber size={size} tone={tone} style={[styles.number, { textAlign: align }]}>
+        {text}
+      </LargeNumber>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', minHeight: 24 },
+  // Absolute positioning keeps the text's size from affecting the measured frame.
+  number: { position: 'absolute', left: 0, right: 0 },
+});

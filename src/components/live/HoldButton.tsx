@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useTheme } from '../../hooks/useTheme';
+import { LARGE_CONTROL_SIZE, RADII } from '../../theme/layout';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+const HOLD_DURATION_MS = 1500;
+/** A wet finger slides while it presses. */
+const MAX_FINGER_TRAVEL = 80;
+// The progress is information, so it also animates when the user has reduced motion.
+const PROGRESS_TIMING = {
+  duration: HOLD_DURATION_MS,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
+
+type HoldButtonProps = { label: string; onComplete: () => void };
+
+/** A destructive button that fills while it is held. It takes the free width of its row. */
+export function HoldButton({ label, onComplete }: HoldButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const progress = useSharedValue(0);
+  const progressStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
+  const gesture = Gesture.LongPress()
+    .withTestId('hold-button')
+    .runOnJS(true)
+    .minDuration(HOLD_DURATION_MS)
+    .maxDistance(MAX_FINGER_TRAVEL)
+    .onBegin(() => progress.set(withTiming(1, PROGRESS_TIMING)))
+    .onStart(() => onComplete())
+    .onFinalize(() => progress.set(withTiming(0, { duration: 150 })));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => onComplete()}
+        style={[styles.button, { backgroundColor: colors.accents.red.tint }]}
+      >
+        <Animated.View
+          style={[styles.progress, { backgroundColor: colors.accents.red.fill }, progressStyle]}
+        />
+        <Icon name="stop" size={18} tone="red" />
+        <AppText variant="toolbar" tone="red" maxFontSizeMultiplier={1.15}>
+          {label}
+        </AppText>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    height: LARGE_CONTROL_SIZE,
+    borderRadius: RADII.button,
+    overflow: 'hidden',
+  },
+  progress: { position: 'absolute', top: 0, bottom: 0, left: 0, opacity: 0.4 },
+});

@@ -1,0 +1,25 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { useGpsState } from '../../hooks/useGps';
+import { useStores } from '../../hooks/useStores';
+import { useAccessProblem } from '../gps/useAccessProblem';
+import { Banner } from '../ui/Banner';
+
+type LiveWarningProps = { isGpsLost: boolean; isLocked: boolean };
+
+/** Reports a revoked permission or a failed background task during a recording. */
+export function LiveWarning({ isGpsLost, isLocked }: LiveWarningProps): ReactNode {
+  const { gps } = useStores();
+  const problem = useAccessProblem();
+  const hasBackgroundTaskFailed = useGpsState((state) => state.hasBackgroundTaskFailed);
+
+  // Location can be switched off from the quick settings without a foreground event.
+  useEffect(() => void gps.refreshAccess(), [gps, isGpsLost]);
+
+  if (problem) {
+    const action = isLocked ? undefined : { label: 'Turn on', onPress: problem.action.onPress };
+    return <Banner icon="location-outline" message={problem.title} action={action} />;
+  }
+  if (!hasBackgroundTaskFailed) return null;
+  return <Banner icon="phone-portrait-outline" message="Keep the screen on to keep tracking." />;
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { formatGoalDelta } from '../../domain/race/labels';
+import { calculateDeltaMs, getResultMs } from '../../domain/race/result';
+import type { Race } from '../../domain/race/types';
+import { Badge } from '../ui/Badge';
+
+/** The result against the target, or why there is none. */
+export function GoalBadge({ race }: { race: Race }): ReactNode {
+  if (race.status !== 'finished') return <Badge accent="slate" label="Aborted" />;
+  const deltaMs = calculateDeltaMs(getResultMs(race), race.targetMs);
+  if (deltaMs === null) return <Badge label="No target" />;
+  return <Badge accent={deltaMs > 0 ? 'red' : 'green'} label={formatGoalDelta(deltaMs)} />;
+}
+
+export function PersonalBestBadge(): ReactNode {
+  return <Badge accent="amber" icon="trophy" label="Personal best" />;
+}
+
+export function OfficialBadge(): ReactNode {
+  return <Badge accent="violet" icon="ribbon" label="Official" />;
+}

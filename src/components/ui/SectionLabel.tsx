@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+
+export function SectionLabel({ children }: { children: string }): ReactNode {
+  return (
+    <AppText role="heading" variant="label" tone="secondary" style={styles.label}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ label: { marginTop: 6, marginBottom: -2 } });

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { ListRow, type ListRowProps } from './ListRow';
+
+type SwitchRowProps = Pick<ListRowProps, 'icon' | 'accent' | 'title' | 'description'> & {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      accessory={
+        <Switch
+          aria-label={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ false: colors.track, true: colors.primary }}
+          thumbColor={colors.onSolid}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ReportSubject } from '../domain/report/types';
+
+export type TabParams = {
+  Home: undefined;
+  Workouts: { segment: 'guided' | 'custom' } | undefined;
+  History: undefined;
+  Trends: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Onboarding: { pageIndex: number } | undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  RaceSetup: undefined;
+  RaceLive: undefined;
+  RaceSummary: { raceId: string };
+  WorkoutDetail: { workoutId: string };
+  /** Without `workoutId`, the editor creates a workout. */
+  WorkoutEditor: { workoutId?: string };
+  WorkoutLive: undefined;
+  WorkoutSummary: { sessionId: string };
+  ReportPreview: { subject: ReportSubject };
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  RouteName
+>;

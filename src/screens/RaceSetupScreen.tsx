@@ -1,0 +1,133 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { BackgroundAccessWarning } from '../components/gps/BackgroundAccessWarning';
+import { GpsStatusPill } from '../components/gps/GpsStatusPill';
+import { StartButton } from '../components/gps/StartButton';
+import { useAccessProblem } from '../components/gps/useAccessProblem';
+import {
+  BOAT_CLASS_OPTIONS,
+  DISTANCE_OPTIONS,
+  START_MODE_OPTIONS,
+} from '../components/race/options';
+import { TargetTimeCard } from '../components/race/setup/TargetTimeCard';
+import { VoiceUpdatesSection } from '../components/race/setup/VoiceUpdatesSection';
+import { EmptyState } from '../components/ui/EmptyState';
+import { ListGroup } from '../components/ui/ListGroup';
+import { Screen } from '../components/ui/Screen';
+import { SectionLabel } from '../components/ui/SectionLabel';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
+import { SelectRow } from '../components/ui/SelectRow';
+import { Toolbar } from '../components/ui/Toolbar';
+import { VoiceCheckRow } from '../components/voice/VoiceCheckRow';
+import { parseTargetTime } from '../domain/race/timeEntry';
+import type { RaceDistanceM } from '../domain/race/types';
+import { useGpsWatch } from '../hooks/useGps';
+import { useProfile } from '../hooks/useProfile';
+import { useStores } from '../hooks/useStores';
+import type { RootScreenProps } from '../navigation/routes';
+import { formatRaceTime } from '../utils/time';
+
+/** Keeps the typed text of each distance, and stores every valid target in the profile. */
+function useTargetText(distanceM: RaceDistanceM): [string, (text: string) => void] {
+  const { targetMsByDistance, updateProfile } = useProfile();
+  const [textByDistance, setTextByDistance] = useState<Partial<Record<RaceDistanceM, string>>>({});
+  const storedTargetMs = targetMsByDistance[distanceM] ?? null;
+
+  function setTargetText(text: string): void {
+    setTextByDistance({ ...textByDistance, [distanceM]: text });
+    const { timeMs } = parseTargetTime(text);
+    if (timeMs !== undefined && timeMs !== storedTargetMs) {
+      updateProfile({ targetMsByDistance: { ...targetMsByDistance, [distanceM]: timeMs } });
+    }
+  }
+
+  const storedText = storedTargetMs === null ? '' : formatRaceTime(storedTargetMs);
+  return [textByDistance[distanceM] ?? storedText, setTargetText];
+}
+
+export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): ReactNode {
+  useGpsWatch();
+  const { race } = useStores();
+  const profile = useProfile();
+  const {
+    raceDistanceM: distanceM,
+    startMode,
+    updateMode,
+    announceSplits,
+    updateProfile,
+  } = profile;
+  const accessProblem = useAccessProblem();
+  const [boatClass, setBoatClass] = useState(profile.boatClass);
+  const [targetText, setTargetText] = useTargetText(distanceM);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const targetInputRef = useRef<TextInput>(null);
+
+  function handleStart(): void {
+    const { timeMs: targetMs } = parseTargetTime(targetText);
+    if (targetMs === undefined) {
+      setIsSubmitted(true);
+      targetInputRef.current?.focus();
+      return;
+    }
+    Keyboard.dismiss();
+    const updateEvery = profile.updateEvery[updateMode];
+    race.armRace({
+      distanceM,
+      boatClass,
+      targetMs,
+      startMode,
+      updateMode,
+      updateEvery,
+      announceSplits,
+    });
+    navigation.navigate('RaceLive');
+  }
+
+  const header = <Toolbar title="Race setup" accessory={<GpsStatusPill />} />;
+  if (accessProblem) {
+    return (
+      <Screen header={header}>
+        <EmptyState icon="location-outline" accent="amber" {...accessProblem} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={<StartButton onStart={handleStart} />}>
+      <BackgroundAccessWarning />
+      <SectionLabel>Distance</SectionLabel>
+      <SegmentedControl
+        label="Distance"
+        options={DISTANCE_OPTIONS}
+        value={distanceM}
+        onChange={(raceDistanceM) => updateProfile({ raceDistanceM })}
+      />
+      <SectionLabel>Target time</SectionLabel>
+      <TargetTimeCard
+        category={{ distanceM, boatClass }}
+        text={targetText}
+        isSubmitted={isSubmitted}
+        onChangeText={setTargetText}
+        inputRef={targetInputRef}
+      />
+      <VoiceUpdatesSection distanceM={distanceM} />
+      <ListGroup>
+        <SelectRow
+          icon="boat-outline"
+          label="Boat"
+          options={BOAT_CLASS_OPTIONS}
+          value={boatClass}
+          onChange={setBoatClass}
+        />
+        <SelectRow
+          icon="flag-outline"
+          label="Start mode"
+          options={START_MODE_OPTIONS}
+          value={startMode}
+          onChange={(mode) => updateProfile({ startMode: mode })}
+        />
+        <VoiceCheckRow title="Check volume" />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../components/ui/Screen';
+import { Toolbar } from '../components/ui/Toolbar';
+
+export function ReportPreviewScreen(): ReactNode {
+  return <Screen header={<Toolbar title="ReportPreview" />}>{null}</Screen>;
+}
