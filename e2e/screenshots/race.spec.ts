@@ -1,0 +1,64 @@
+import { test } from '../support/appFixture';
+
+test.beforeEach(async ({ app }) => {
+  await app.openHome();
+  await app.pressButton('Race');
+  await app.selectOption('1000 m', 'Distance');
+  await app.waitForText('GPS accurate to 5 m');
+});
+
+test('race setup', async ({ app }) => {
+  await app.loadSampleSeason();
+  await app.captureScreenshot('race-setup-no-target');
+  await app.enterText('Target time', '4:75');
+  await app.pressButton('Start');
+  await app.captureScreenshot('race-setup-invalid-target');
+  await app.enterText('Target time', '420');
+  await app.pressButton(/^Start mode/);
+  await app.captureScreenshot('race-setup-start-modes');
+  await app.pressButton('Close');
+  await app.captureScreenshot('race-setup');
+  await app.configureSimulator({ accuracyM: 40, access: 'whileUsing' });
+  await app.waitForText('GPS weak');
+  await app.captureScreenshot('race-setup-weak-gps');
+  for (const access of ['denied', 'approximate', 'servicesOff', 'undetermined'] as const) {
+    await app.configureSimulator({ access });
+    await app.captureScreenshot(`race-setup-${access}`);
+  }
+});
+
+test('live race with a target', async ({ app, page }) => {
+  await app.enterText('Target time', '420');
+  await app.pressButton('Start');
+  await app.captureScreenshot('race-live-countdown');
+  await app.waitForText('Finding your pace');
+  await app.captureScreenshot('race-live-under-50-m');
+  await app.configureSimulator({ timeScale: 10 });
+  await app.waitForText('Ahead');
+  await app.captureScreenshot('race-live-ahead');
+  await app.configureSimulator({ speedMps: 3.4 });
+  await app.waitForText('Behind');
+  await page.getByRole('button', { name: 'Hold to stop' }).hover();
+  await app.captureScreenshot('race-live-behind');
+  await app.configureSimulator({ hasSignal: false });
+  await app.waitForText('GPS lost');
+  await app.captureScreenshot('race-live-gps-lost');
+  await app.waitForText('Abort this race?');
+  await app.captureScreenshot('race-live-abort-prompt');
+  await app.pressButton('Keep racing');
+  await app.configureSimulator({ access: 'denied' });
+  await app.captureScreenshot('race-live-permission-revoked');
+});
+
+test('live race without a target', async ({ app }) => {
+  await app.pressButton(/^Start mode/);
+  await app.selectOption('When I tap');
+  await app.pressButton('Start');
+  await app.captureScreenshot('race-live-tap-start');
+  await app.pressButton('Tap to start');
+  await app.configureSimulator({ timeScale: 10 });
+  await app.waitForText(/^8\d\d m to go$/);
+  await app.captureScreenshot('race-live-no-target');
+  await app.pressButton('Lock screen');
+  await app.captureScreenshot('race-live-locked');
+});
