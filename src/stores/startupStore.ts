@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { loadBuiltInWorkouts } from '../domain/workout/builtInWorkouts';
 import type { Services } from '../services/Services';
 import type { GpsStore } from './gpsStore';
 import type { ProfileStore } from './profileStore';
@@ -21,6 +22,7 @@ export function createStartupStore(
   async function loadStoredData(): Promise<void> {
     await storage.openDatabase();
     await storage.recoverInterruptedRecordings();
+    await storage.workouts.replaceBuiltInWorkouts(loadBuiltInWorkouts());
     await profile.loadProfile();
   }
 
