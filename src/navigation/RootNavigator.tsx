@@ -26,8 +26,9 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 /** Returns to the live screen when the navigator is mounted again during a recording. */
-function getInitialState({ race }: AppStores): InitialState | undefined {
+function getInitialState({ race, workout }: AppStores): InitialState | undefined {
   if (race.isRecording()) return { routes: [{ name: 'Tabs' }, { name: 'RaceLive' }] };
+  if (workout.isRecording()) return { routes: [{ name: 'Tabs' }, { name: 'WorkoutLive' }] };
   return undefined;
 }
 

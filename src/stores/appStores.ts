@@ -7,11 +7,13 @@ import { createProfileStore, type ProfileStore } from './profileStore';
 import { createRaceStore, type RaceStore } from './raceStore';
 import type { RecorderDependencies } from './recorder';
 import { createStartupStore, type StartupStore } from './startupStore';
+import { createWorkoutStore, type WorkoutStore } from './workoutStore';
 
 export type AppStores = RecorderDependencies & {
   profile: ProfileStore;
   startup: StartupStore;
   race: RaceStore;
+  workout: WorkoutStore;
 };
 
 const storesByServices = new WeakMap<Services, AppStores>();
@@ -33,6 +35,7 @@ function createAppStores(services: Services): AppStores {
     profile,
     startup: createStartupStore(services, profile, gps),
     race: createRaceStore(recorderDependencies),
+    workout: createWorkoutStore(recorderDependencies),
   };
 }
 
