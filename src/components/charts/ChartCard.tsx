@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Chart, ChartPoint } from '../../domain/chart/types';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ChartLegend } from './ChartLegend';
+import { LineChart } from './LineChart';
+
+type ChartCardProps = {
+  /** Includes the unit of the y axis: "Speed by distance · km/h". */
+  title: string;
+  chart: Chart;
+  /** Returns one line of text for a touched point of `chart.series`. */
+  describePoint: (point: ChartPoint, pointIndex: number) => string;
+};
+
+/** A chart with its title, its legend and the value of the touched point. */
+export function ChartCard({ title, chart, describePoint }: ChartCardProps): ReactNode {
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+
+  function describeSelection(): string | undefined {
+    if (selectedIndex === null) return undefined;
+    const point = chart.series.points[selectedIndex];
+    return point && describePoint(point, selectedIndex);
+  }
+
+  const selectionText = describeSelection();
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="label" tone="secondary">
+        {title}
+      </AppText>
+      <AppText
+        variant={selectionText ? 'control' : 'caption'}
+        tone={selectionText ? 'default' : 'secondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {selectionText ?? 'Touch the chart to read a value'}
+      </AppText>
+      <LineChart
+        chart={chart}
+        accessibilityLabel={`Chart: ${title}`}
+        selectedIndex={selectedIndex}
+        selectionText={selectionText}
+        onSelect={setSelectedIndex}
+      />
+      <ChartLegend chart={chart} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 6 } });
