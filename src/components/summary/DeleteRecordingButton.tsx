@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Report } from '../../domain/report/types';
+import { useStorageAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useStores';
+import type { Storage } from '../../services/storage/Storage';
+import { showSuccessToast } from '../../stores/toasts';
+import type { StoredRecord, WriteQueue } from '../../stores/writeQueue';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+
+const SUCCESS_MESSAGES = { race: 'Race deleted', workout: 'Workout deleted' };
+
+type DeleteRecordingButtonProps = {
+  noun: keyof typeof SUCCESS_MESSAGES;
+  /** The write queue of the recorder that made the recording. */
+  writes: WriteQueue<StoredRecord>;
+  /** Deletes the recording from `storage`, and returns the reports that were deleted with it. */
+  deleteRecording: (storage: Storage) => Promise<Report[]>;
+  onDeleted: () => void;
+};
+
+/** Deletes a race or a workout session and the files of its reports, after a confirmation. */
+export function DeleteRecordingButton({
+  noun,
+  writes,
+  deleteRecording,
+  onDeleted,
+}: DeleteRecordingButtonProps): ReactNode {
+  const { documents } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function deleteWithReportFiles(storage: Storage): Promise<void> {
+    // A pending write would insert the recording again.
+    await writes.flushWrites();
+    const reports = await deleteRecording(storage);
+    // The recording is already deleted, so a file error must not report the deletion as failed.
+    void Promise.allSettled(reports.map((report) => documents.deleteFile(report.filePath)));
+  }
+
+  const deletion = useStorageAction(deleteWithReportFiles, {
+    errorMessage: `Couldn't delete this ${noun}. Try again.`,
+    onSuccess() {
+      showSuccessToast(SUCCESS_MESSAGES[noun]);
+      onDeleted();
+    },
+  });
+
+  function handleConfirm(): void {
+    setIsConfirming(false);
+    deletion.runAction();
+  }
+
+  return (
+    <>
+      <Button
+        label={`Delete ${noun}`}
+        icon="trash-outline"
+        variant="destructive"
+        size="small"
+        isBusy={deletion.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Dialog
+          icon="trash-outline"
+          accent="red"
+          title={`Delete this ${noun}?`}
+          message="Its results, its GPS track and any reports that include it will be removed from this phone. This can't be undone."
+          actions={[{ label: 'Delete', variant: 'destructive', onPress: handleConfirm }]}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
