@@ -1,0 +1,21 @@
+import type { ReportDocument, ReportSubject } from '../../domain/report/types';
+import type { AppStores } from '../appStores';
+import { loadRaceReport, loadTrendReport } from './raceReports';
+
+/** Builds the report with the current settings, after writing any pending recording. */
+export async function loadReportDocument(
+  stores: AppStores,
+  subject: ReportSubject,
+): Promise<ReportDocument> {
+  const { storage } = stores.services;
+  const settings = stores.profile.getState();
+  switch (subject.type) {
+    case 'race':
+      await stores.race.writes.flushWrites();
+      return loadRaceReport(storage, subject.raceId, settings);
+    case 'trend':
+      return loadTrendReport(storage, subject.category, settings);
+    default:
+      throw new RangeError(`subject.type ${subject.type} has no report`);
+  }
+}

@@ -1,0 +1,18 @@
+import { calculateTrend, RECENT_RACE_COUNT, type Trend } from '../../domain/race/analysis/trend';
+import type { RaceCategory, RaceRecord } from '../../domain/race/types';
+import type { RaceQuery, Storage } from '../../services/storage/Storage';
+
+/** `recentRaces` are the last `RECENT_RACE_COUNT` races of `trend`, newest first. */
+export type TrendSummary = { trend: Trend; recentRaces: RaceRecord[] };
+
+/** Returns null if the category has no finished race. */
+export async function loadTrendSummary(
+  storage: Storage,
+  { distanceM, boatClass }: RaceCategory,
+): Promise<TrendSummary | null> {
+  const query: RaceQuery = { distanceM, boatClass, status: 'finished' };
+  const trend = calculateTrend(await storage.races.listRaces(query));
+  if (!trend) return null;
+  const recentRaces = await storage.races.listRaceRecords({ ...query, limit: RECENT_RACE_COUNT });
+  return { trend, recentRaces };
+}
