@@ -16,6 +16,8 @@ import type { Fix, GpsStatus, LocationReading } from '../domain/tracking/types';
 import { allowsRecording, type LocationAccess } from '../services/location/LocationSource';
 import type { Services } from '../services/Services';
 
+const ACCESS_CHECK_INTERVAL_MS = 3000;
+
 export type GpsState = {
   /** Null until the first check completes. */
   access: LocationAccess | null;
@@ -55,6 +57,7 @@ export function createGpsStore({ location, clock, device }: Services): GpsStore 
   let timeline = createTimeline(readClock());
   let recentFixes: ValidFix[] = [];
   let cancelExpiryTimeout: (() => void) | undefined;
+  let cancelAccessCheck: (() => void) | undefined;
 
   function readClock(): ClockReading {
     return { epochMs: clock.getEpochMs(), monotonicMs: clock.getMonotonicMs() };
@@ -93,12 +96,25 @@ export function createGpsStore({ location, clock, device }: Services): GpsStore 
     recordingListeners.forEach((listener) => listener(batch.fixes));
   }
 
+  /** Location can be switched in the quick settings, which causes no foreground event. */
+  function scheduleAccessCheck(): void {
+    cancelAccessCheck?.();
+    if (screenCount === 0 && recordingListeners.size === 0) return;
+    cancelAccessCheck = clock.scheduleTimeout(() => {
+      const { status, access } = store.getState();
+      if (status === 'noFix' || !allowsRecording(access)) void refreshAccess();
+      else scheduleAccessCheck();
+    }, ACCESS_CHECK_INTERVAL_MS);
+  }
+
   async function applyDemand(): Promise<void> {
+    scheduleAccessCheck();
+    // A recording keeps its task without access: Android cannot restart it in the background.
+    const isRecording = recordingListeners.size > 0;
     const isAllowed = allowsRecording(store.getState().access);
-    const isRecording = isAllowed && recordingListeners.size > 0;
     // A watch that fails to start is reported as the status `noFix`.
     const [, backgroundResult] = await Promise.allSettled([
-      location.setWatchEnabled(isRecording || (isAllowed && screenCount > 0)),
+      location.setWatchEnabled(isAllowed && (isRecording || screenCount > 0)),
       location.setBackgroundTaskEnabled(isRecording),
     ]);
     store.setState({
