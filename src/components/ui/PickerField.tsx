@@ -21,7 +21,7 @@ export function PickerField<Value extends string>({
     <Field label={label}>
       <View style={[styles.frame, { backgroundColor: colors.card, borderColor: colors.track }]}>
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           mode="dropdown"
           selectedValue={value}
           onValueChange={(selectedValue) => onChange(selectedValue)}

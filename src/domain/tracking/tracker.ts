@@ -10,7 +10,9 @@ const MAX_REST_SPEED_MPS = 0.5;
 /** Without a reported speed, a smaller displacement over `SPEED_WINDOW_MS` means rest. */
 const MAX_REST_DISPLACEMENT_M = 5;
 /** Reported accuracy is a 68% radius, so drift regularly exceeds a small one. */
-const MIN_REST_RADIUS_M = 8;
+const MIN_REST_RADIUS_M = 12;
+/** Smaller, because without a reported speed only the radius detects that the boat moves again. */
+const MIN_REST_RADIUS_WITHOUT_SPEED_M = 8;
 
 /** An accepted fix with its measurements. */
 export type Sample = ValidFix & {
@@ -30,7 +32,8 @@ export type Tracker = {
 export const INITIAL_TRACKER: Tracker = { filter: INITIAL_FIX_FILTER, recentSamples: [] };
 
 function isAtRest(oldestSample: Sample, lastSample: Sample, fix: ValidFix): boolean {
-  const restRadiusM = Math.max(fix.accuracyM, MIN_REST_RADIUS_M);
+  const minRadiusM = fix.speedMps === null ? MIN_REST_RADIUS_WITHOUT_SPEED_M : MIN_REST_RADIUS_M;
+  const restRadiusM = Math.max(fix.accuracyM, minRadiusM);
   if (calculateDistanceM(lastSample.restPosition ?? lastSample, fix) > restRadiusM) return false;
 
   const reportedSpeedMps = getReportedSpeedMps(fix);
