@@ -6,6 +6,7 @@ import type { FakeLocationSource } from '../services/FakeLocationSource';
 import { translateTrack } from '../tracks/course';
 import type { SimulatorState } from './createSimulator';
 import { calculateRaceEffort } from './paddlerModel';
+import { calculateWorkoutEffort } from './workoutEffort';
 
 /** A movement start needs the track to play while the race is still armed. */
 function isTrackDue(race: RaceState | null): boolean {
@@ -18,9 +19,11 @@ function isTrackDue(race: RaceState | null): boolean {
 export function driveBoat(
   location: FakeLocationSource,
   settings: StoreApi<SimulatorState>,
-  { race }: AppStores,
+  { race, workout }: AppStores,
 ): void {
   function calculateEffort(): number {
+    const workoutState = workout.getState().recording;
+    if (workoutState && workout.isRecording()) return calculateWorkoutEffort(workoutState);
     const { recording, nowMs } = race.getState();
     return recording ? calculateRaceEffort(recording, nowMs) : 0;
   }
@@ -31,6 +34,7 @@ export function driveBoat(
   }
 
   settings.subscribe(updateSpeed);
+  workout.subscribe(updateSpeed);
   race.subscribe(updateSpeed);
   race.subscribe(({ recording }, previous) => {
     if (isTrackDue(recording) === isTrackDue(previous.recording)) return;

@@ -3,8 +3,10 @@ import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
 import type { Race } from '../../src/domain/race/types';
+import { loadBuiltInWorkouts } from '../../src/domain/workout/builtInWorkouts';
 import type { Repositories, Storage } from '../../src/services/storage/Storage';
 import { createSampleRace } from './sampleRace';
+import { createSampleSession } from './sampleSession';
 
 type RaceSeries = Pick<Race, 'distanceM' | 'boatClass' | 'targetMs'> & {
   raceCount: number;
@@ -26,6 +28,9 @@ const NOTES = [
   'Club regatta, lane 4.',
 ];
 const REGATTA_RACE_INDEX = 2;
+/** The first built-in workouts cover one focus each. */
+const SESSION_COUNT = 4;
+const DAYS_BETWEEN_SESSIONS = 2;
 
 async function saveRaceSeries(
   repositories: Repositories,
@@ -45,6 +50,19 @@ async function saveRaceSeries(
   }
 }
 
+async function saveSessions(repositories: Repositories, latestDate: Date): Promise<void> {
+  for (const [sessionIndex, workout] of loadBuiltInWorkouts().slice(0, SESSION_COUNT).entries()) {
+    const { session, points } = createSampleSession({
+      id: `sample-${workout.id}`,
+      workout,
+      startedAt: subDays(latestDate, sessionIndex * DAYS_BETWEEN_SESSIONS).getTime(),
+      speedMps: 3.9,
+    });
+    await repositories.sessions.saveSession(session);
+    await repositories.tracks.appendPoints(session.id, points);
+  }
+}
+
 /** Saves about three months of improving results. Saving again replaces them. */
 export function saveSampleSeason(storage: Storage, nowEpochMs: number): Promise<void> {
   const morning = set(nowEpochMs, { hours: 7, minutes: 30, seconds: 0, milliseconds: 0 });
@@ -52,5 +70,6 @@ export function saveSampleSeason(storage: Storage, nowEpochMs: number): Promise<
     for (const [seriesIndex, series] of RACE_SERIES.entries()) {
       await saveRaceSeries(repositories, series, subDays(morning, 1 + 2 * seriesIndex));
     }
+    await saveSessions(repositories, subDays(morning, DAYS_BETWEEN_SESSIONS));
   });
 }

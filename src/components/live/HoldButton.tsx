@@ -24,10 +24,15 @@ const PROGRESS_TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 
-type HoldButtonProps = { label: string; onComplete: () => void };
+type HoldButtonProps = {
+  label: string;
+  onComplete: () => void;
+  /** Makes the button a square that reads "Hold". Otherwise it takes the free width of its row. */
+  isCompact?: boolean;
+};
 
-/** A destructive button that fills while it is held. It takes the free width of its row. */
-export function HoldButton({ label, onComplete }: HoldButtonProps): ReactNode {
+/** A destructive button that fills while it is held. */
+export function HoldButton({ label, onComplete, isCompact = false }: HoldButtonProps): ReactNode {
   const { colors } = useTheme();
   const progress = useSharedValue(0);
   const progressStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
@@ -48,14 +53,18 @@ export function HoldButton({ label, onComplete }: HoldButtonProps): ReactNode {
         aria-label={label}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => onComplete()}
-        style={[styles.button, { backgroundColor: colors.accents.red.tint }]}
+        style={[
+          styles.button,
+          isCompact ? styles.compact : styles.wide,
+          { backgroundColor: colors.accents.red.tint },
+        ]}
       >
         <Animated.View
           style={[styles.progress, { backgroundColor: colors.accents.red.fill }, progressStyle]}
         />
         <Icon name="stop" size={18} tone="red" />
-        <AppText variant="toolbar" tone="red" maxFontSizeMultiplier={1.15}>
-          {label}
+        <AppText variant={isCompact ? 'badge' : 'toolbar'} tone="red" maxFontSizeMultiplier={1.15}>
+          {isCompact ? 'Hold' : label}
         </AppText>
       </View>
     </GestureDetector>
@@ -64,14 +73,13 @@ export function HoldButton({ label, onComplete }: HoldButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
     height: LARGE_CONTROL_SIZE,
     borderRadius: RADII.button,
     overflow: 'hidden',
   },
+  wide: { flex: 1, flexDirection: 'row', gap: 8 },
+  compact: { width: LARGE_CONTROL_SIZE },
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0, opacity: 0.4 },
 });

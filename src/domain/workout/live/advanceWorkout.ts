@@ -32,16 +32,17 @@ const COMMAND_RULES = {
 /** These describe the present, so the fixes of a late batch must not trigger them. */
 const TICK_RULES: Rule[] = [announceWarning, announceCountdown, advanceSignal];
 
-function advanceClock(state: WorkoutState, nowMs: number): Transition<WorkoutState> {
-  return nowMs >= (state.finalFixDeadlineMs ?? Infinity)
-    ? createTransition(finalizePendingEnds(state))
-    : completeWhenDue(applyDeadlines(state, nowMs), nowMs);
+/** Closes an ended workout whose last step no fix has reached in time. */
+function applyFinalFixTimeout(state: WorkoutState, remainingMs: number): Transition<WorkoutState> {
+  return createTransition(
+    remainingMs > 0 ? state : updateSession(state, finalizePendingEnds(state)),
+  );
 }
 
 function applyEvent(previousState: WorkoutState, event: WorkoutEvent): Transition<WorkoutState> {
   if (event.type === 'fix') return recordFix(previousState, event.fix);
   const { type, nowMs } = event;
-  const transition = advanceClock(previousState, nowMs);
+  const transition = completeWhenDue(applyDeadlines(previousState, nowMs), nowMs);
   if (type === 'tick') return transition;
   return chainTransition(transition, (state) => COMMAND_RULES[type](state, nowMs));
 }
@@ -52,6 +53,10 @@ export function advanceWorkout(
   event: WorkoutEvent,
 ): Transition<WorkoutState> {
   if (!isWorkoutActive(previousState)) return createTransition(previousState);
+  if (event.type !== 'fix' && previousState.finalFixDeadlineMs !== null) {
+    return applyFinalFixTimeout(previousState, previousState.finalFixDeadlineMs - event.nowMs);
+  }
+
   const eventMs = event.type === 'fix' ? event.fix.timeMs : event.nowMs;
   const rules: Rule[] = [
     completeWhenDue,

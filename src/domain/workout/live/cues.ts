@@ -27,7 +27,7 @@ export function announceStepStart(state: WorkoutState): Transition<WorkoutState>
   }
   return createTransition({ ...state, announcedStepIndex: stepIndex, countdownSeconds: null }, [
     {
-      text: formatSpokenStepStart(step, state.config.steps),
+      text: formatSpokenStepStart(step),
       priority: 'immediate',
       haptic: step.type === 'work' ? 'start' : 'countdown',
     },
@@ -37,13 +37,12 @@ export function announceStepStart(state: WorkoutState): Transition<WorkoutState>
 /** Announces the previous step's result once it is measured, unless another effort follows it. */
 export function announceEffortResult(state: WorkoutState): Transition<WorkoutState> {
   const resultIndex = state.measuredEnds.length - 1;
-  const step = state.config.steps[resultIndex];
+  const step = state.steps[resultIndex];
   const result = state.session?.stepResults[resultIndex];
   const isDue =
     (state.status === 'running' || state.status === 'completed') &&
     resultIndex !== state.announcedResultIndex &&
     state.pendingEnds.length === 0 &&
-    state.signal === 'available' &&
     selectCurrentStep(state)?.type !== 'work';
   if (!isDue || step?.type !== 'work' || !result?.isComplete) return createTransition(state);
   return createTransition({ ...state, announcedResultIndex: resultIndex }, [
@@ -63,7 +62,7 @@ export function announceWarning(state: WorkoutState, nowMs: number): Transition<
     remainingMs >= MIN_WARNING_LEAD_MS &&
     selectStepElapsedMs(state, nowMs) + remainingMs > WARNING_LEAD_MS;
   if (!isDue) return createTransition(state);
-  const text = formatSpokenWarning(WARNING_LEAD_MS, selectNextStep(state), state.config.steps);
+  const text = formatSpokenWarning(WARNING_LEAD_MS, selectNextStep(state));
   return createTransition({ ...state, warnedStepIndex: stepIndex }, [{ text, priority: 'queued' }]);
 }
 

@@ -1,4 +1,6 @@
 import { roundToDecimals } from '../../../utils/math';
+import { calculateSpeedMps } from '../../../utils/speed';
+import { FIX_TIMEOUT_MS } from '../../tracking/fixQuality';
 import { estimateStartOdometerM, type Progress } from '../../tracking/interpolation';
 import type { Sample } from '../../tracking/tracker';
 
@@ -17,7 +19,7 @@ export type Measurement = {
   toggleTimesMs: number[];
 };
 
-/** An interval that contains no sample and no pause. `speedMps` is the speed at `from`. */
+/** An interval that contains no sample and no pause. The boat leaves `from` at `speedMps`. */
 export type Segment = { from: Progress; to: Progress; speedMps: number };
 
 export const ZERO_PROGRESS: Progress = { t: 0, cumDistM: 0 };
@@ -29,6 +31,16 @@ export function createMeasurement(startMs: number): Measurement {
 /** Records a pause or a resumption at `timeMs`. */
 export function toggleCounting(measurement: Measurement, timeMs: number): Measurement {
   return { ...measurement, toggleTimesMs: [...measurement.toggleTimesMs, timeMs] };
+}
+
+/**
+ * Speed changes at a step end, so the speed of the last sample is assumed to hold until then.
+ * Across a loss of signal, only the mean speed is known.
+ */
+function createSegment(from: Progress, to: Progress, lastSpeedMps: number): Segment {
+  const durationMs = to.t - from.t;
+  const meanSpeedMps = calculateSpeedMps(to.cumDistM - from.cumDistM, durationMs);
+  return { from, to, speedMps: durationMs > FIX_TIMEOUT_MS ? meanSpeedMps : lastSpeedMps };
 }
 
 /** Returns the counted segments between the last sample and `sample`. */
@@ -44,7 +56,7 @@ export function advanceMeasurement(
     if (!origin) return;
     const cumDistM = Math.max(progress.cumDistM, roundToDecimals(odometerM - origin.odometerM, 2));
     const to = { t: timeMs - origin.timeMs, cumDistM };
-    segments.push({ from: progress, to, speedMps: (lastSample ?? sample).speedMps });
+    segments.push(createSegment(progress, to, (lastSample ?? sample).speedMps));
     progress = to;
   }
 

@@ -1,6 +1,7 @@
-import { clampValue } from '../../../utils/math';
+import { clampValue, roundToDecimals } from '../../../utils/math';
 import { selectSpeedMps } from '../../recording/signal';
-import type { StepResult, WorkoutStep } from '../types';
+import { listEfforts, type Effort } from '../results/efforts';
+import type { TitledStep } from './stepTitle';
 import { isWorkoutInProgress, type WorkoutState } from './workoutState';
 
 /** A speed within this fraction of the target is on target. */
@@ -13,12 +14,12 @@ export function selectStepIndex({ measuredEnds, pendingEnds }: WorkoutState): nu
 }
 
 /** Returns undefined before the start and after the end. */
-export function selectCurrentStep(state: WorkoutState): WorkoutStep | undefined {
-  return isWorkoutInProgress(state) ? state.config.steps[selectStepIndex(state)] : undefined;
+export function selectCurrentStep(state: WorkoutState): TitledStep | undefined {
+  return isWorkoutInProgress(state) ? state.steps[selectStepIndex(state)] : undefined;
 }
 
-export function selectNextStep(state: WorkoutState): WorkoutStep | undefined {
-  return state.config.steps[selectStepIndex(state) + 1];
+export function selectNextStep(state: WorkoutState): TitledStep | undefined {
+  return state.steps[selectStepIndex(state) + 1];
 }
 
 /** Returns the elapsed time at which the current step began. */
@@ -57,7 +58,12 @@ export function selectRemainingValue(state: WorkoutState, nowMs: number): number
   if (!step) return 0;
   const coveredValue =
     step.mode === 'time' ? selectStepElapsedMs(state, nowMs) / 1000 : selectStepCoveredM(state);
-  return clampValue(step.value - coveredValue, 0, step.value);
+  return clampValue(roundToDecimals(step.value - coveredValue, 3), 0, step.value);
+}
+
+export function selectRemainingFraction(state: WorkoutState, nowMs: number): number {
+  const step = selectCurrentStep(state);
+  return step ? selectRemainingValue(state, nowMs) / step.value : 0;
 }
 
 /** Estimates the end of a distance step from the current speed; `Infinity` without a speed. */
@@ -80,12 +86,10 @@ export function selectTargetComparison(state: WorkoutState): TargetComparison | 
   return speedMps > targetSpeedMps ? 'above' : 'below';
 }
 
-/** Returns the result of the last effort that is both complete and measured. */
-export function selectLastEffortResult(state: WorkoutState): StepResult | undefined {
-  return state.session?.stepResults.findLast(
-    ({ stepIndex, isComplete }) =>
-      isComplete &&
-      stepIndex < state.measuredEnds.length &&
-      state.config.steps[stepIndex]?.type === 'work',
+/** Returns the last effort that is both complete and measured. */
+export function selectLastEffort({ session, measuredEnds }: WorkoutState): Effort | undefined {
+  if (!session) return undefined;
+  return listEfforts(session).findLast(
+    ({ stepIndex, isComplete }) => isComplete && stepIndex < measuredEnds.length,
   );
 }

@@ -1,7 +1,8 @@
 import { formatSpokenDistance } from '../../../utils/distance';
 import { formatSpokenDuration } from '../../../utils/time';
+import { formatSpokenStepValue } from '../stepFormat';
 import type { IntensityZone, StepResult, WorkoutStep } from '../types';
-import { formatStepTitle } from './stepTitle';
+import type { TitledStep } from './stepTitle';
 
 // Bluetooth headsets clip the start of an utterance, so every cue begins with nonessential words.
 
@@ -16,30 +17,22 @@ const SPOKEN_ZONES: Record<IntensityZone, string> = {
 };
 
 /** "effort 5 of 8, 250 metres" */
-function formatSpokenStep(step: WorkoutStep, steps: readonly WorkoutStep[]): string {
-  const length =
-    step.mode === 'time'
-      ? formatSpokenDuration(step.value * 1000)
-      : formatSpokenDistance(step.value);
-  return `${formatStepTitle(step, steps).toLowerCase()}, ${length}`;
+function formatSpokenStep(step: TitledStep): string {
+  return `${step.title.toLowerCase()}, ${formatSpokenStepValue(step)}`;
 }
 
-export function formatSpokenStepStart(step: WorkoutStep, steps: readonly WorkoutStep[]): string {
-  const phrases = [step.type === 'work' ? 'And go' : 'And now', formatSpokenStep(step, steps)];
+export function formatSpokenStepStart(step: TitledStep): string {
+  const phrases = [step.type === 'work' ? 'And go' : 'And now', formatSpokenStep(step)];
   if (step.type === 'work') phrases.push(SPOKEN_ZONES[step.intensity]);
   if (step.targetRate !== null) phrases.push(`rate ${step.targetRate}`);
   return `${phrases.join(', ')}. ${step.cue}`.trim();
 }
 
 /** `nextStep` is undefined during the last step. */
-export function formatSpokenWarning(
-  remainingMs: number,
-  nextStep: WorkoutStep | undefined,
-  steps: readonly WorkoutStep[],
-): string {
+export function formatSpokenWarning(remainingMs: number, nextStep?: TitledStep): string {
   const remainingTime = formatSpokenDuration(remainingMs);
   return nextStep
-    ? `Coming up in ${remainingTime}, ${formatSpokenStep(nextStep, steps)}.`
+    ? `Coming up in ${remainingTime}, ${formatSpokenStep(nextStep)}.`
     : `Nearly there, ${remainingTime} to go.`;
 }
 

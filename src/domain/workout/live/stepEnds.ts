@@ -1,40 +1,30 @@
-import { interpolateLinear, roundToDecimals } from '../../../utils/math';
-import { FIX_TIMEOUT_MS } from '../../tracking/fixQuality';
+import { roundToDecimals } from '../../../utils/math';
 import { interpolateTimeMs } from '../../tracking/interpolation';
 import type { Segment } from './measurement';
 import { selectCurrentStep, selectStepDeadlineMs } from './selectors';
 import type { StepEnd, WorkoutState } from './workoutState';
 
-/**
- * Speed changes at a step end, so the speed before `elapsedMs` applies until then. Across a loss
- * of signal only the mean speed is known.
- */
 function interpolateDistanceM({ from, to, speedMps }: Segment, elapsedMs: number): number {
   if (elapsedMs === to.t) return to.cumDistM;
-  const offsetMs = elapsedMs - from.t;
-  const distanceM =
-    to.t - from.t > FIX_TIMEOUT_MS
-      ? interpolateLinear(from.cumDistM, to.cumDistM, offsetMs / (to.t - from.t))
-      : Math.min(to.cumDistM, from.cumDistM + (speedMps * offsetMs) / 1000);
-  return roundToDecimals(distanceM, 2);
+  const distanceM = from.cumDistM + (speedMps * (elapsedMs - from.t)) / 1000;
+  return Math.min(to.cumDistM, roundToDecimals(distanceM, 2));
 }
 
 /** Returns the first unmeasured step end, if it lies within `segment`. */
 function findStepEnd(state: WorkoutState, segment: Segment): StepEnd | null {
   const { from, to } = segment;
-  const startM = state.measuredEnds.at(-1)?.cumDistM ?? 0;
   const [pendingEnd] = state.pendingEnds;
   const step = selectCurrentStep(state);
 
   if (!pendingEnd && step?.mode === 'distance') {
+    const startM = state.measuredEnds.at(-1)?.cumDistM ?? 0;
     const cumDistM = roundToDecimals(startM + step.value, 2);
     if (cumDistM > to.cumDistM) return null;
     return { t: interpolateTimeMs(from, to, cumDistM), cumDistM, isComplete: true };
   }
 
   const { t, isComplete } = pendingEnd ?? { t: selectStepDeadlineMs(state), isComplete: true };
-  if (t > to.t) return null;
-  return { t, cumDistM: Math.max(startM, interpolateDistanceM(segment, t)), isComplete };
+  return t > to.t ? null : { t, cumDistM: interpolateDistanceM(segment, t), isComplete };
 }
 
 /** Measures every step end within `segment`. */
@@ -43,7 +33,7 @@ export function measureStepEnds(state: WorkoutState, segment: Segment): WorkoutS
   if (!end) return state;
   const measuredEnds = [...state.measuredEnds, end];
   const pendingEnds = state.pendingEnds.slice(1);
-  return measureStepEnds({ ...state, measuredEnds, pendingEnds }, segment);
+  return measureStepEnds({ ...state, measuredEnds, pendingEnds }, { ...segment, from: end });
 }
 
 /** Returns the end of every ended step. Pending ends take the last measured distance. */

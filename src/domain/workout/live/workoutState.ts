@@ -3,6 +3,7 @@ import type { RecordingEvent } from '../../recording/types';
 import type { Progress } from '../../tracking/interpolation';
 import type { SessionStatus, Workout, WorkoutSession } from '../types';
 import { createMeasurement, type Measurement } from './measurement';
+import { addStepTitles, type TitledStep } from './stepTitle';
 
 export const START_COUNTDOWN_MS = 5000;
 
@@ -18,6 +19,7 @@ export type StepEnd = Progress & { isComplete: boolean };
 /** `startMs` is a timeline time. Every `t` is relative to it and excludes pauses. */
 export type WorkoutState = SignalState & {
   config: WorkoutConfig;
+  steps: TitledStep[];
   /** `cancelled` means stopped during the countdown. */
   status: 'countdown' | SessionStatus | 'cancelled';
   startMs: number;
@@ -58,6 +60,7 @@ export function createWorkoutState(
   return {
     ...createSignalState(nowMs),
     config,
+    steps: addStepTitles(config.steps),
     status: 'countdown',
     startMs,
     startEpochMs: epochMs + START_COUNTDOWN_MS,

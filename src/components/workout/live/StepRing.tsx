@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  selectRemainingFraction,
+  selectRemainingValue,
+} from '../../../domain/workout/live/selectors';
+import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
+import type { StepMode, WorkoutStep } from '../../../domain/workout/types';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useWorkoutState } from '../../../hooks/useWorkoutState';
+import type { Accent } from '../../../theme/colors';
+import { STEP_ACCENTS } from '../../../theme/workoutAccents';
+import { roundToDecimals } from '../../../utils/math';
+import { formatClockTime } from '../../../utils/time';
+import { FittedNumber } from '../../live/FittedNumber';
+import { AppText } from '../../ui/AppText';
+import { ProgressRing } from './ProgressRing';
+
+/** With less room, the number is shown without the ring. */
+const MIN_RING_SIZE = 120;
+const LARGE_RING_SIZE = 220;
+
+type Phase = { label: string; accent: Accent };
+
+function usePhase({ type }: WorkoutStep): Phase {
+  const isPaused = useWorkoutState((workout) => workout.status === 'paused');
+  const isGpsLost = useWorkoutState((workout) => workout.signal !== 'available');
+  if (isPaused) return { label: 'Paused', accent: 'amber' };
+  if (isGpsLost) return { label: 'GPS lost', accent: 'amber' };
+  return { label: STEP_TYPE_LABELS[type], accent: STEP_ACCENTS[type] };
+}
+
+/** Shows what is left of `step`, as large as the free space of the screen allows. */
+export function StepRing({ step }: { step: WorkoutStep }): ReactNode {
+  const { width, height, onLayout } = useLayoutSize({ width: 160, height: 160 });
+  const { label, accent } = usePhase(step);
+  const size = Math.floor(Math.min(width, height));
+  const hasRing = size >= MIN_RING_SIZE;
+  const variant = size >= LARGE_RING_SIZE ? 'subheading' : 'badge';
+  return (
+    <View onLayout={onLayout} style={[styles.centered, styles.frame]}>
+      <View style={[styles.centered, styles.ring, { width: hasRing ? size : width, height: size }]}>
+        {hasRing && <RemainingRing size={size} accent={accent} />}
+        <View accessible role="timer" style={[styles.content, hasRing && styles.ringContent]}>
+          <AppText variant={variant} tone={accent} maxFontSizeMultiplier={1} style={styles.phase}>
+            {label}
+          </AppText>
+          <RemainingNumber mode={step.mode} />
+          <AppText variant={variant} maxFontSizeMultiplier={1}>
+            {step.mode === 'time' ? 'time left' : 'metres left'}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function RemainingRing({ size, accent }: { size: number; accent: Accent }): ReactNode {
+  const filledFraction = useWorkoutState((workout, nowMs) =>
+    roundToDecimals(selectRemainingFraction(workout, nowMs), 2),
+  );
+  return <ProgressRing size={size} accent={accent} filledFraction={filledFraction} />;
+}
+
+function RemainingNumber({ mode }: { mode: StepMode }): ReactNode {
+  const value = useWorkoutState((workout, nowMs) =>
+    Math.ceil(selectRemainingValue(workout, nowMs)),
+  );
+  return <FittedNumber text={mode === 'time' ? formatClockTime(value * 1000) : String(value)} />;
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1 },
+  // Absolute positioning keeps the ring's size from affecting the measured frame.
+  ring: { position: 'absolute' },
+  content: { alignItems: 'center', width: '100%', height: '100%' },
+  ringContent: { width: '76%', height: '62%' },
+  phase: { textTransform: 'uppercase', letterSpacing: 1 },
+});
