@@ -7,13 +7,12 @@ import type { Report } from '../../src/domain/report/types';
 import type { TrackPoint } from '../../src/domain/tracking/types';
 import type { Workout, WorkoutSession } from '../../src/domain/workout/types';
 import type {
+  PageKey,
   PageQuery,
   RaceQuery,
   Repositories,
   Storage,
 } from '../../src/services/storage/Storage';
-
-type PageKey = { startedAt: number; id: string };
 
 /** Tables are replaced, never mutated, so a transaction rolls back by restoring a shallow copy. */
 const EMPTY_TABLES = {
@@ -23,6 +22,7 @@ const EMPTY_TABLES = {
   sessions: [] as WorkoutSession[],
   tracks: {} as Record<string, TrackPoint[]>,
   reports: [] as Report[],
+  exportFiles: {} as Record<string, string>,
 };
 
 function compareNewestFirst(left: PageKey, right: PageKey) {
@@ -92,6 +92,7 @@ export class InMemoryStorage implements Storage {
     },
     listRaces: async (query) => this.selectRaces(query).map(omitAnalysis),
     listRaceRecords: async (query) => this.selectRaces(query),
+    countRaces: async () => this.tables.races.length,
     deleteRace: async (raceId) => this.deleteRecording(raceId),
   };
 
@@ -118,6 +119,7 @@ export class InMemoryStorage implements Storage {
       this.writeTables({ sessions: upsertRow(this.tables.sessions, session) }),
     getSession: async (sessionId) => findRow(this.tables.sessions, sessionId),
     listSessions: async (query) => selectPage(this.tables.sessions, query),
+    countSessions: async () => this.tables.sessions.length,
     deleteSession: async (sessionId) => this.deleteRecording(sessionId),
   };
 
@@ -141,6 +143,12 @@ export class InMemoryStorage implements Storage {
       this.writeTables({ reports: upsertRow(otherReports, report) });
     },
     listReports: async () => this.tables.reports,
+  };
+
+  exportFiles: Storage['exportFiles'] = {
+    getFilePath: async (mimeType) => this.tables.exportFiles[mimeType] ?? null,
+    saveFilePath: async (mimeType, filePath) =>
+      this.writeTables({ exportFiles: { ...this.tables.exportFiles, [mimeType]: filePath } }),
   };
 
   async openDatabase() {

@@ -4,8 +4,10 @@ import type { Report } from '../../domain/report/types';
 import type { TrackPoint } from '../../domain/tracking/types';
 import type { Workout, WorkoutSession } from '../../domain/workout/types';
 
+export type PageKey = { startedAt: number; id: string };
+
 /** Keyset pagination of a list ordered by `startedAt`, then `id`, descending. */
-export type PageQuery = { before?: { startedAt: number; id: string }; limit?: number };
+export type PageQuery = { before?: PageKey; limit?: number };
 
 export type RaceQuery = PageQuery & Partial<RaceCategory & Pick<Race, 'status'>>;
 
@@ -27,6 +29,7 @@ export interface RaceRepository {
   listRaces(query?: RaceQuery): Promise<Race[]>;
   /** Newest first. */
   listRaceRecords(query?: RaceQuery): Promise<RaceRecord[]>;
+  countRaces(): Promise<number>;
   /** Deletes the race with its splits, track points and reports. Returns the deleted reports. */
   deleteRace(raceId: string): Promise<Report[]>;
 }
@@ -49,6 +52,7 @@ export interface SessionRepository {
   getSession(sessionId: string): Promise<WorkoutSession | null>;
   /** Newest first. */
   listSessions(query?: PageQuery): Promise<WorkoutSession[]>;
+  countSessions(): Promise<number>;
   /** Deletes the session with its track points and reports. Returns the deleted reports. */
   deleteSession(sessionId: string): Promise<Report[]>;
 }
@@ -67,6 +71,12 @@ export interface ReportRepository {
   listReports(): Promise<Report[]>;
 }
 
+/** Stores the path of the latest exported file of each MIME type. */
+export interface ExportFileRepository {
+  getFilePath(mimeType: string): Promise<string | null>;
+  saveFilePath(mimeType: string, filePath: string): Promise<void>;
+}
+
 export interface Repositories {
   profile: ProfileRepository;
   races: RaceRepository;
@@ -74,6 +84,7 @@ export interface Repositories {
   sessions: SessionRepository;
   tracks: TrackRepository;
   reports: ReportRepository;
+  exportFiles: ExportFileRepository;
 }
 
 /** Every operation is atomic, and operations run in call order. */

@@ -3,33 +3,47 @@ import {
   type Documents,
   type TextFileWriter,
 } from '../../services/documents/Documents';
+import type { Services } from '../../services/Services';
 import { showErrorToast } from '../toasts';
 
-export type ExportFile = {
+type ExportFile<Result> = {
   fileName: string;
   mimeType: string;
-  writeContent(writer: TextFileWriter): Promise<void>;
+  writeContent(writer: TextFileWriter): Promise<Result>;
 };
 
-/** Deletes the file if writing fails, so that no partial file remains. */
-async function writeFile(documents: Documents, filePath: string, file: ExportFile): Promise<void> {
+/**
+ * Writes `file`, and leaves no partial file on failure. It replaces the previous export with the
+ * same `mimeType`, which was kept because the receiving app may read it after sharing resolves.
+ */
+export async function writeExportFile<Result>(
+  { documents, storage }: Services,
+  { fileName, mimeType, writeContent }: ExportFile<Result>,
+): Promise<{ filePath: string; result: Result }> {
+  const previousFilePath = await storage.exportFiles.getFilePath(mimeType);
+  if (previousFilePath) await documents.deleteFile(previousFilePath);
+
+  const filePath = `${EXPORTS_DIRECTORY}/${fileName}`;
+  await storage.exportFiles.saveFilePath(mimeType, filePath);
   try {
     const writer = await documents.createTextFile(filePath);
-    await file.writeContent(writer).finally(() => writer.closeFile());
+    return { filePath, result: await writeContent(writer).finally(() => writer.closeFile()) };
   } catch (error) {
     await documents.deleteFile(filePath);
     throw error;
   }
 }
 
-/** Writes `file` and opens the share sheet. Resolves with false if sharing is unavailable. */
-export async function shareExportFile(documents: Documents, file: ExportFile): Promise<boolean> {
-  if (!(await documents.isSharingAvailable())) {
-    showErrorToast("Sharing isn't available on this phone.");
-    return false;
-  }
-  const filePath = `${EXPORTS_DIRECTORY}/${file.fileName}`;
-  await writeFile(documents, filePath, file);
-  await documents.shareFile(filePath, file.mimeType);
-  return true;
+/** Shows a toast and resolves with false if sharing is unavailable. */
+export async function checkSharingAvailable(documents: Documents): Promise<boolean> {
+  const isAvailable = await documents.isSharingAvailable();
+  if (!isAvailable) showErrorToast("Sharing isn't available on this phone.");
+  return isAvailable;
+}
+
+/** Writes `file` and opens the share sheet, or shows a toast if sharing is unavailable. */
+export async function shareExportFile(services: Services, file: ExportFile<void>): Promise<void> {
+  if (!(await checkSharingAvailable(services.documents))) return;
+  const { filePath } = await writeExportFile(services, file);
+  await services.documents.shareFile(filePath, file.mimeType);
 }

@@ -1,4 +1,5 @@
 import type { Repositories, Storage } from '../Storage';
+import { createExportFileRepository } from './exportFileRepository';
 import { migrateDatabase } from './migrations';
 import { createProfileRepository } from './profileRepository';
 import { createRaceRepository } from './raceRepository';
@@ -62,6 +63,7 @@ function createRepositories(connection: SqlConnection): Repositories {
     sessions: createSessionRepository(connection),
     tracks: createTrackRepository(connection),
     reports: createReportRepository(connection),
+    exportFiles: createExportFileRepository(connection),
   };
 }
 

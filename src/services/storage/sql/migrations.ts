@@ -84,6 +84,8 @@ const CREATE_INITIAL_SCHEMA = `
     createdAt INTEGER NOT NULL,
     filePath TEXT NOT NULL UNIQUE
   );
+
+  CREATE TABLE export_files (mimeType TEXT PRIMARY KEY, filePath TEXT NOT NULL);
 `;
 
 /** Entry N upgrades schema version N to N + 1. Released entries must not change. */

@@ -7,7 +7,7 @@ import {
 import type { RaceQuery, RaceRepository } from '../Storage';
 import { deleteReports } from './reportRepository';
 import type { SqlConnection, SqlValue } from './SqlConnection';
-import { insertNewRows, selectPage, upsertRow } from './statements';
+import { countRows, insertNewRows, selectPage, upsertRow } from './statements';
 import { deleteTrack } from './trackRepository';
 
 type RaceRecordRow = Race & { splits: string; plannedSplits: string; markTimesMs: string };
@@ -115,6 +115,8 @@ export function createRaceRepository({ runQuery, runTransaction }: SqlConnection
 
     listRaceRecords: async (query) =>
       (await selectRows<RaceRecordRow>(SELECT_RECORDS, query)).map(parseRecordRow),
+
+    countRaces: () => runQuery((database) => countRows(database, 'races')),
 
     deleteRace: (raceId) =>
       runTransaction(async (database) => {

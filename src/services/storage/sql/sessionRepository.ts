@@ -2,7 +2,7 @@ import type { WorkoutSession } from '../../../domain/workout/types';
 import type { SessionRepository } from '../Storage';
 import { deleteReports } from './reportRepository';
 import type { SqlConnection } from './SqlConnection';
-import { selectPage, upsertRow } from './statements';
+import { countRows, selectPage, upsertRow } from './statements';
 import { deleteTrack } from './trackRepository';
 
 type SessionRow = Omit<WorkoutSession, 'steps' | 'stepResults'> & {
@@ -56,6 +56,8 @@ export function createSessionRepository({
         const rows = await selectPage<SessionRow>(database, 'SELECT * FROM sessions', query);
         return rows.map(parseSessionRow);
       }),
+
+    countSessions: () => runQuery((database) => countRows(database, 'sessions')),
 
     deleteSession: (sessionId) =>
       runTransaction(async (database) => {

@@ -42,6 +42,14 @@ export async function upsertRow<Column extends string>(
   );
 }
 
+export async function countRows(database: SqlDatabase, table: string): Promise<number> {
+  const [row] = await database.getAllAsync<{ rowCount: number }>(
+    `SELECT COUNT(*) AS rowCount FROM ${table}`,
+    [],
+  );
+  return row?.rowCount ?? 0;
+}
+
 /** Selects one page, newest first. `filters` maps columns to values; undefined matches all. */
 export function selectPage<Row>(
   database: SqlDatabase,

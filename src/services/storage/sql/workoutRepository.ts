@@ -82,7 +82,7 @@ export function createWorkoutRepository({
     listWorkouts: () =>
       runQuery(async (database) => {
         const rows = await database.getAllAsync<WorkoutRow>(
-          'SELECT * FROM workouts ORDER BY seedIndex NULLS LAST, createdAt DESC',
+          'SELECT * FROM workouts ORDER BY seedIndex NULLS LAST, createdAt DESC, id DESC',
           [],
         );
         return rows.map(parseWorkoutRow);
