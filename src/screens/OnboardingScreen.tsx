@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RestoreButton } from '../components/data/RestoreButton';
 import { Disclaimer } from '../components/Disclaimer';
 import { AccessResult } from '../components/onboarding/AccessResult';
 import { BoatFields } from '../components/onboarding/BoatFields';
@@ -28,11 +29,15 @@ export function OnboardingScreen({ navigation, route }: RootScreenProps<'Onboard
     setHasRequestedAccess(true);
   });
 
+  function openPage(index: number): void {
+    navigation.push('Onboarding', { pageIndex: index });
+  }
+
   function getMainAction(): ButtonProps {
     if (pageName !== 'location') {
       return {
         label: 'Continue',
-        onPress: () => navigation.push('Onboarding', { pageIndex: pageIndex + 1 }),
+        onPress: () => openPage(pageIndex + 1),
       };
     }
     if (hasRequestedAccess) return { label: 'Get started', onPress: profile.completeOnboarding };
@@ -48,17 +53,22 @@ export function OnboardingScreen({ navigation, route }: RootScreenProps<'Onboard
     <Screen
       header={<PageDots pageName={pageName} />}
       footer={
-        <Row>
-          {pageIndex > 0 && (
-            <IconButton
-              icon="chevron-back"
-              accessibilityLabel="Back"
-              size={LARGE_CONTROL_SIZE}
-              onPress={navigation.goBack}
-            />
+        <>
+          <Row>
+            {pageIndex > 0 && (
+              <IconButton
+                icon="chevron-back"
+                accessibilityLabel="Back"
+                size={LARGE_CONTROL_SIZE}
+                onPress={navigation.goBack}
+              />
+            )}
+            <Button {...getMainAction()} style={styles.mainAction} />
+          </Row>
+          {pageName === 'welcome' && (
+            <RestoreButton onRestored={() => openPage(PAGE_NAMES.indexOf('location'))} />
           )}
-          <Button {...getMainAction()} style={styles.mainAction} />
-        </Row>
+        </>
       }
     >
       <OnboardingPage page={PAGES[pageName]}>
