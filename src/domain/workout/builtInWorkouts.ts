@@ -1,50 +1,45 @@
 import bundledWorkouts from '../../../assets/workouts.json';
 import { expandRepeat } from './repeats';
-import { workoutSchema } from './schema';
-import type { Workout } from './types';
+import type { IntensityZone, Workout, WorkoutStep } from './types';
 
-/** Has either `seconds` or `metres`. */
-type BundledStep = {
-  type: string;
-  seconds?: number;
-  metres?: number;
-  zone: string;
-  cue?: string;
-  repeat?: undefined;
-};
+type BundledStep = Pick<WorkoutStep, 'type' | 'cue'> & { zone: IntensityZone } & (
+    { seconds: number } | { metres: number }
+  );
 
 /** The last repetition omits a trailing rest. */
-type BundledRepeat = { repeat: number; steps: (BundledStep | BundledRepeat)[] };
+type BundledRepeat = { repeat: number; steps: BundledEntry[] };
 
-export type BundledWorkout = Pick<BundledRepeat, 'steps'> &
-  Record<'id' | 'name' | 'focus' | 'description', string>;
+type BundledEntry = BundledStep | BundledRepeat;
 
-function flattenSteps(entries: BundledRepeat['steps']): BundledStep[] {
-  return entries.flatMap((entry) =>
-    entry.repeat === undefined
-      ? entry
-      : expandRepeat(flattenSteps(entry.steps), {
-          repetitionCount: entry.repeat,
-          omitsLastRest: true,
-        }),
-  );
+type BundledWorkout = Pick<Workout, 'id' | 'name' | 'focus' | 'description'> & {
+  steps: BundledEntry[];
+};
+
+function flattenEntry(entry: BundledEntry): BundledStep[] {
+  if (!('repeat' in entry)) return [entry];
+  const steps = entry.steps.flatMap(flattenEntry);
+  return expandRepeat(steps, { repetitionCount: entry.repeat, omitsLastRest: true });
 }
 
-/** Expands the repeats. Throws a `ZodError` if the result is not a valid workout. */
-export function parseBundledWorkout(workout: BundledWorkout): Workout {
-  const steps = flattenSteps(workout.steps).map((step, order) => ({
+function createStep(step: BundledStep, order: number): WorkoutStep {
+  return {
     order,
     type: step.type,
-    mode: step.metres === undefined ? 'time' : 'distance',
-    value: step.metres ?? step.seconds,
+    mode: 'metres' in step ? 'distance' : 'time',
+    value: 'metres' in step ? step.metres : step.seconds,
     intensity: step.zone,
     targetRate: null,
     targetSpeedMps: null,
-    cue: step.cue ?? '',
-  }));
-  return workoutSchema.parse({ ...workout, builtIn: true, steps, createdAt: 0 });
+    cue: step.cue,
+  };
 }
 
+/** Runs at every launch, so the result is validated against `workoutSchema` by a test instead. */
 export function loadBuiltInWorkouts(): Workout[] {
-  return bundledWorkouts.map(parseBundledWorkout);
+  return (bundledWorkouts as BundledWorkout[]).map((workout) => ({
+    ...workout,
+    builtIn: true,
+    steps: workout.steps.flatMap(flattenEntry).map(createStep),
+    createdAt: 0,
+  }));
 }

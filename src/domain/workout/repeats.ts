@@ -90,7 +90,7 @@ export function listRepetitions(blocks: readonly StepBlock[], stepIndex: number)
 }
 
 /** Concatenates `repetitionCount` copies of `steps`. */
-export function expandRepeat<Step extends { type: string }>(
+export function expandRepeat<Step extends Pick<WorkoutStep, 'type'>>(
   steps: readonly Step[],
   { repetitionCount, omitsLastRest }: Pick<RepeatBlock, 'repetitionCount' | 'omitsLastRest'>,
 ): Step[] {
