@@ -1,15 +1,36 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Race, RaceCategory, RaceRecord } from '../domain/race/types';
+import { loadRaceSummary, type RaceSummary } from '../stores/queries/raceSummary';
+import {
+  loadRacedCategories,
+  loadTrendSummary,
+  type TrendSummary,
+} from '../stores/queries/trendSummary';
+import { useStorageAction, type Action } from './useAction';
 import { useStorageQuery } from './useStorageQuery';
 import { useStores } from './useStores';
 
+type RaceChanges = Partial<Pick<Race, 'notes' | 'officialMs'>>;
+
 /** Reads a race from memory while its write is pending, otherwise from the storage. */
-export function useRace(raceId: string): UseQueryResult<RaceRecord | null> {
+export function useRaceSummary(raceId: string): UseQueryResult<RaceSummary | null> {
   const { writes } = useStores().race;
-  return useStorageQuery(
-    ['race', raceId],
-    async (storage) => writes.getPendingRecord(raceId) ?? storage.races.getRace(raceId),
+  return useStorageQuery(['raceSummary', raceId], async (storage) => {
+    const pendingRace = writes.getPendingRecord(raceId);
+    return pendingRace ? { race: pendingRace, bestRace: null } : loadRaceSummary(storage, raceId);
+  });
+}
+
+export function useRaceUpdate(raceId: string, onSuccess: () => void): Action<RaceChanges> {
+  const { writes } = useStores().race;
+  return useStorageAction(
+    async (storage, changes: RaceChanges) => {
+      // A pending write would overwrite `changes`.
+      await writes.flushWrites();
+      await storage.races.updateRace(raceId, changes);
+    },
+    { onSuccess },
   );
 }
 
@@ -24,4 +45,17 @@ export function useBestRace({
 
 export function useBestRaces(): UseQueryResult<Race[]> {
   return useStorageQuery(['bestRaces'], (storage) => storage.races.listBestRaces());
+}
+
+export function useRacedCategories(): UseQueryResult<RaceCategory[]> {
+  return useStorageQuery(['racedCategories'], loadRacedCategories);
+}
+
+export function useTrendSummary({
+  distanceM,
+  boatClass,
+}: RaceCategory): UseQueryResult<TrendSummary | null> {
+  return useStorageQuery(['trendSummary', distanceM, boatClass], (storage) =>
+    loadTrendSummary(storage, { distanceM, boatClass }),
+  );
 }

@@ -1,8 +1,46 @@
 import type { ReactNode } from 'react';
 
+import { RaceSummaryContent } from '../components/race/summary/RaceSummaryContent';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { QueryContent } from '../components/ui/QueryContent';
 import { Screen } from '../components/ui/Screen';
 import { Toolbar } from '../components/ui/Toolbar';
+import { formatCategory } from '../domain/race/labels';
+import { useRaceSummary } from '../hooks/useRaceQueries';
+import type { RootScreenProps } from '../navigation/routes';
 
-export function RaceSummaryScreen(): ReactNode {
-  return <Screen header={<Toolbar title="RaceSummary" />}>{null}</Screen>;
+export function RaceSummaryScreen({
+  navigation,
+  route,
+}: RootScreenProps<'RaceSummary'>): ReactNode {
+  const { raceId } = route.params;
+  const summaryQuery = useRaceSummary(raceId);
+  const race = summaryQuery.data?.race;
+
+  const exportButton = (
+    <Button
+      label="Export PDF"
+      icon="document-text-outline"
+      onPress={() => navigation.navigate('ReportPreview', { subject: { type: 'race', raceId } })}
+    />
+  );
+  const missingState = (
+    <EmptyState
+      icon="search-outline"
+      title="Race not found"
+      message="It may have been deleted."
+      action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+    />
+  );
+  return (
+    <Screen
+      header={<Toolbar title={race ? formatCategory(race) : 'Race'} />}
+      footer={race && exportButton}
+    >
+      <QueryContent query={summaryQuery} subject="this race">
+        {(summary) => (summary ? <RaceSummaryContent {...summary} /> : missingState)}
+      </QueryContent>
+    </Screen>
+  );
 }

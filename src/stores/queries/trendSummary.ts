@@ -16,3 +16,10 @@ export async function loadTrendSummary(
   const recentRaces = await storage.races.listRaceRecords({ ...query, limit: RECENT_RACE_COUNT });
   return { trend, recentRaces };
 }
+
+/** Returns the category of the latest finished race, followed by every category that has one. */
+export async function loadRacedCategories(storage: Storage): Promise<RaceCategory[]> {
+  const latestRaces = await storage.races.listRaces({ status: 'finished', limit: 1 });
+  const races = [...latestRaces, ...(await storage.races.listBestRaces())];
+  return races.map(({ distanceM, boatClass }) => ({ distanceM, boatClass }));
+}

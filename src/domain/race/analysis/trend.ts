@@ -10,7 +10,7 @@ import { getResultMs } from '../result';
 import type { Race } from '../types';
 
 export const RECENT_RACE_COUNT = 5;
-export const MIN_TREND_RACE_COUNT = 2;
+const MIN_TREND_RACE_COUNT = 2;
 
 export type RaceResult = { race: Race; resultMs: number };
 
@@ -49,6 +49,10 @@ export function calculateTrend(races: Race[]): Trend | null {
     recentAverageMs: sum(recentResults, (result) => result.resultMs) / recentResults.length,
     changeMs: roundToTenthMs(latest.resultMs) - roundToTenthMs(first.resultMs),
   };
+}
+
+export function canDrawTrend({ results }: Trend): boolean {
+  return results.length >= MIN_TREND_RACE_COUNT;
 }
 
 /** "14.4 s faster since 3 Oct", or "since Oct 2025" if the day and month could be ambiguous. */

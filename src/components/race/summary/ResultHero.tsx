@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatResult, getResultLabel, PACING_PATTERN_LABELS } from '../../../domain/race/labels';
+import type { Race } from '../../../domain/race/types';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
+import { useProfile } from '../../../hooks/useProfile';
+import { formatDateTime } from '../../../utils/date';
+import { formatMetres } from '../../../utils/distance';
+import { calculateSpeedMps, formatSpeedWithUnit, type SpeedUnits } from '../../../utils/speed';
+import { formatRaceTime } from '../../../utils/time';
+import { AppText } from '../../ui/AppText';
+import { Badge } from '../../ui/Badge';
+import { HeroCard } from '../../ui/HeroCard';
+import { LargeNumber } from '../../ui/LargeNumber';
+import { Row } from '../../ui/Row';
+import { GoalBadge, PersonalBestBadge } from '../RaceBadges';
+
+function listDetails(race: Race, units: SpeedUnits): string[] {
+  const { finishedMs, officialMs, targetMs, coveredM, elapsedMs } = race;
+  const details: string[] = [];
+  if (finishedMs === null) details.push(`Covered ${formatMetres(coveredM)}`);
+  else if (officialMs !== null) details.push(`GPS time ${formatRaceTime(finishedMs)}`);
+  if (targetMs !== null) details.push(`Target ${formatRaceTime(targetMs)}`);
+  if (coveredM > 0) {
+    details.push(`Average ${formatSpeedWithUnit(calculateSpeedMps(coveredM, elapsedMs), units)}`);
+  }
+  return details;
+}
+
+export function ResultHero({ race, isBest }: { race: Race; isBest: boolean }): ReactNode {
+  const { isNarrow } = useCompactLayout();
+  const { units } = useProfile();
+  return (
+    <HeroCard accent={race.status === 'finished' ? 'blue' : 'slate'}>
+      <AppText variant="label" tone="onSolid">
+        {getResultLabel(race)}
+      </AppText>
+      <LargeNumber size={isNarrow ? 58 : 72} tone="onSolid">
+        {formatResult(race)}
+      </LargeNumber>
+      <Row gap={6} isWrapping>
+        <GoalBadge race={race} />
+        {isBest && <PersonalBestBadge />}
+        {race.pacingPattern && <Badge label={PACING_PATTERN_LABELS[race.pacingPattern]} />}
+      </Row>
+      <Row isWrapping style={styles.details}>
+        {listDetails(race, units).map((detail) => (
+          <AppText key={detail} variant="bodyStrong" tone="onSolid">
+            {detail}
+          </AppText>
+        ))}
+      </Row>
+      <AppText variant="caption" tone="onSolid">
+        {formatDateTime(race.startedAt)}
+      </AppText>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({ details: { marginTop: 6, marginBottom: -4, rowGap: 0 } });

@@ -1,0 +1,113 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ComparedSplit } from '../../../domain/race/analysis/splitComparison';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
+import { formatMetres } from '../../../utils/distance';
+import { MISSING_VALUE } from '../../../utils/text';
+import { formatRaceTime, formatSignedSeconds, formatSplitTime } from '../../../utils/time';
+import { AppText, type TextTone } from '../../ui/AppText';
+import { Row } from '../../ui/Row';
+import { SplitBar } from './SplitBar';
+
+export type DeltaColumn = { heading: string; key: 'bestDeltaMs' | 'planDeltaMs' };
+
+type SplitRowProps = { split: ComparedSplit; fastestMps: number; deltaColumns: DeltaColumn[] };
+
+function formatDelta(deltaMs: number | null): string {
+  return deltaMs === null ? MISSING_VALUE : formatSignedSeconds(deltaMs);
+}
+
+function getDeltaTone(deltaMs: number | null): TextTone {
+  if (!deltaMs) return 'secondary';
+  return deltaMs < 0 ? 'green' : 'red';
+}
+
+/** "Split at 200 m: 23.7, total 0:49.0, fastest, −0.4 against best" */
+function describeSplit(split: ComparedSplit, deltaColumns: DeltaColumn[]): string {
+  return [
+    `Split at ${formatMetres(split.atM)}: ${formatSplitTime(split.splitMs)}`,
+    `total ${formatRaceTime(split.cumMs)}`,
+    ...(split.rank ? [split.rank] : []),
+    ...deltaColumns.map(
+      ({ heading, key }) => `${formatDelta(split[key])} against ${heading.toLowerCase()}`,
+    ),
+  ].join(', ');
+}
+
+function Cell({
+  variant = 'control',
+  style,
+  ...textProps
+}: ComponentProps<typeof AppText>): ReactNode {
+  const { isNarrow } = useCompactLayout();
+  return (
+    <AppText
+      variant={variant}
+      align="right"
+      isTabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.15}
+      style={[variant === 'label' ? styles.heading : isNarrow && styles.narrowText, style]}
+      {...textProps}
+    />
+  );
+}
+
+export function SplitHeaderRow({ deltaColumns }: Pick<SplitRowProps, 'deltaColumns'>): ReactNode {
+  return (
+    <Row gap={0}>
+      <Cell role="heading" variant="label" tone="secondary" align="left" style={styles.distance}>
+        Splits
+      </Cell>
+      {deltaColumns.length === 0 && <View style={styles.inlineBar} />}
+      {['Time', 'Total'].map((heading) => (
+        <Cell key={heading} aria-hidden variant="label" tone="secondary" style={styles.time}>
+          {heading}
+        </Cell>
+      ))}
+      {deltaColumns.map(({ heading }) => (
+        <Cell key={heading} aria-hidden variant="label" tone="secondary" style={styles.delta}>
+          ±{heading}
+        </Cell>
+      ))}
+    </Row>
+  );
+}
+
+/** The speed bar is in the row, or below it if `deltaColumns` need the width. */
+export function SplitRow({ split, fastestMps, deltaColumns }: SplitRowProps): ReactNode {
+  const isBarInline = deltaColumns.length === 0;
+  const bar = <SplitBar split={split} fastestMps={fastestMps} height={isBarInline ? 10 : 4} />;
+  return (
+    <View accessible aria-label={describeSplit(split, deltaColumns)} style={styles.row}>
+      <Row gap={0}>
+        <Cell align="left" style={styles.distance}>
+          {formatMetres(split.atM)}
+        </Cell>
+        {isBarInline && <View style={styles.inlineBar}>{bar}</View>}
+        <Cell style={styles.time}>{formatSplitTime(split.splitMs)}</Cell>
+        <Cell variant="caption" tone="secondary" style={styles.time}>
+          {formatRaceTime(split.cumMs)}
+        </Cell>
+        {deltaColumns.map(({ key }) => (
+          <Cell key={key} tone={getDeltaTone(split[key])} style={styles.delta}>
+            {formatDelta(split[key])}
+          </Cell>
+        ))}
+      </Row>
+      {!isBarInline && bar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 4 },
+  heading: { letterSpacing: 0.5 },
+  narrowText: { fontSize: 12 },
+  distance: { flex: 11 },
+  inlineBar: { flex: 18 },
+  time: { flex: 11 },
+  delta: { flex: 10 },
+});

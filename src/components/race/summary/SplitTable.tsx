@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { compareSplits } from '../../../domain/race/analysis/splitComparison';
+import { SPLIT_DELTA_EXPLANATION } from '../../../domain/race/labels';
+import type { RaceRecord } from '../../../domain/race/types';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { SplitBarLegend } from './SplitBar';
+import { SplitHeaderRow, SplitRow, type DeltaColumn } from './SplitRow';
+
+type SplitTableProps = { race: RaceRecord; comparisonRace: RaceRecord | null };
+
+export function SplitTable({ race, comparisonRace }: SplitTableProps): ReactNode {
+  const splits = compareSplits(race, comparisonRace);
+  const fastestMps = Math.max(...splits.map((split) => split.speedMps));
+  const deltaColumns: DeltaColumn[] = [];
+  if (comparisonRace) deltaColumns.push({ heading: 'Best', key: 'bestDeltaMs' });
+  if (race.plannedSplits.length > 0) deltaColumns.push({ heading: 'Plan', key: 'planDeltaMs' });
+
+  return (
+    <Card>
+      <SplitHeaderRow deltaColumns={deltaColumns} />
+      {splits.map((split) => (
+        <SplitRow
+          key={split.index}
+          split={split}
+          fastestMps={fastestMps}
+          deltaColumns={deltaColumns}
+        />
+      ))}
+      <View style={styles.footer}>
+        <SplitBarLegend hasRanks={splits.some((split) => split.rank !== null)} />
+        {deltaColumns.length > 0 && (
+          <AppText variant="caption" tone="secondary">
+            {SPLIT_DELTA_EXPLANATION}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { gap: 4 } });
