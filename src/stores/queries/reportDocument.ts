@@ -1,6 +1,7 @@
 import type { ReportDocument, ReportSubject } from '../../domain/report/types';
 import type { AppStores } from '../appStores';
 import { loadRaceReport, loadTrendReport } from './raceReports';
+import { loadSessionReport } from './sessionSummary';
 
 /** Builds the report with the current settings, after writing any pending recording. */
 export async function loadReportDocument(
@@ -15,7 +16,8 @@ export async function loadReportDocument(
       return loadRaceReport(storage, subject.raceId, settings);
     case 'trend':
       return loadTrendReport(storage, subject.category, settings);
-    default:
-      throw new RangeError(`subject.type ${subject.type} has no report`);
+    case 'session':
+      await stores.workout.writes.flushWrites();
+      return loadSessionReport(storage, subject.sessionId, settings);
   }
 }

@@ -1,0 +1,54 @@
+import { mean } from 'd3-array';
+
+import { formatSpeedWithUnit, SPEED_UNIT_SYMBOLS, type SpeedUnits } from '../../../utils/speed';
+import { formatClockTime } from '../../../utils/time';
+import { createElapsedTimeAxis, createSpeedAxis } from '../../chart/axes';
+import { downsamplePoints } from '../../chart/downsample';
+import type { Chart, ChartPoint } from '../../chart/types';
+import type { TrackPoint } from '../../tracking/types';
+import type { WorkoutSession } from '../types';
+import { listEfforts } from './efforts';
+
+/** Each speed is averaged with this many points on either side. */
+const SMOOTHING_RADIUS = 2;
+
+type SessionChart = { title: string; chart: Chart; describePoint: (point: ChartPoint) => string };
+
+/** Returns smoothed speed by elapsed time, in at most `MAX_DRAWN_POINT_COUNT` points. */
+export function listSpeedPoints(trackPoints: readonly TrackPoint[]): ChartPoint[] {
+  return downsamplePoints(
+    trackPoints.map(({ t, speedMps }, index) => {
+      const startIndex = Math.max(0, index - SMOOTHING_RADIUS);
+      const nearbyPoints = trackPoints.slice(startIndex, index + SMOOTHING_RADIUS + 1);
+      return { x: t, y: mean(nearbyPoints, (point) => point.speedMps) ?? speedMps };
+    }),
+  );
+}
+
+/** Returns null if `points` are too few for a line. */
+export function createSessionChart(
+  session: WorkoutSession,
+  points: ChartPoint[],
+  units: SpeedUnits,
+): SessionChart | null {
+  if (points.length < 2) return null;
+  const speedsMps = points.map((point) => point.y);
+  const ranges = listEfforts(session).map(({ startMs, durationMs }) => ({
+    fromX: startMs,
+    toX: startMs + durationMs,
+  }));
+  return {
+    title: `Speed by time · ${SPEED_UNIT_SYMBOLS[units]}`,
+    chart: {
+      xAxis: createElapsedTimeAxis(session.totalMs),
+      yAxis: createSpeedAxis(speedsMps, units),
+      series: { label: 'Speed', points },
+      bands: { label: 'Efforts', ranges },
+    },
+    describePoint({ x, y }) {
+      const text = `${formatClockTime(x)} · ${formatSpeedWithUnit(y, units)}`;
+      const effortIndex = ranges.findIndex(({ fromX, toX }) => x > fromX && x <= toX);
+      return effortIndex < 0 ? text : `${text} · effort ${effortIndex + 1}`;
+    },
+  };
+}

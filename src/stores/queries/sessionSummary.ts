@@ -1,0 +1,25 @@
+import { buildSessionReport } from '../../domain/report/sessionReport';
+import type { ReportDocument, ReportSettings } from '../../domain/report/types';
+import { summarizeSession, type SessionSummary } from '../../domain/workout/results/sessionSummary';
+import type { WorkoutSession } from '../../domain/workout/types';
+import type { Storage } from '../../services/storage/Storage';
+
+/** `pendingSession` is a newer version of the session whose write has not yet succeeded. */
+export async function loadSessionSummary(
+  storage: Storage,
+  sessionId: string,
+  pendingSession?: WorkoutSession,
+): Promise<SessionSummary | null> {
+  const session = pendingSession ?? (await storage.sessions.getSession(sessionId));
+  return session && summarizeSession(session, await storage.tracks.listPoints(sessionId));
+}
+
+export async function loadSessionReport(
+  storage: Storage,
+  sessionId: string,
+  settings: ReportSettings,
+): Promise<ReportDocument> {
+  const summary = await loadSessionSummary(storage, sessionId);
+  if (!summary) throw new Error(`sessionId ${sessionId} does not exist`);
+  return buildSessionReport(summary, settings);
+}
