@@ -15,6 +15,8 @@ type BundledWorkout = Pick<Workout, 'id' | 'name' | 'focus' | 'description'> & {
   steps: BundledEntry[];
 };
 
+export const BUILT_IN_WORKOUT_COUNT = bundledWorkouts.length;
+
 function flattenEntry(entry: BundledEntry): BundledStep[] {
   if (!('repeat' in entry)) return [entry];
   const steps = entry.steps.flatMap(flattenEntry);

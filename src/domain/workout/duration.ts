@@ -1,7 +1,8 @@
 import { sum } from 'd3-array';
 
 import type { BoatClass } from '../race/types';
-import type { WorkoutStep } from './types';
+import { formatStepValue } from './stepFormat';
+import { STEP_MODES, type WorkoutStep } from './types';
 import { ZONES } from './zones';
 
 /** Assumed 1000 m race speed of a club crew. Used only to estimate the time of distance steps. */
@@ -26,4 +27,11 @@ export function formatTotalDuration(steps: readonly WorkoutStep[], boatClass: Bo
   const seconds = Math.round(sum(steps, (step) => estimateStepDurationMs(step, boatClass)) / 1000);
   const prefix = steps.some((step) => step.mode === 'distance') ? '~' : '';
   return seconds < 60 ? `${prefix}${seconds} s` : `${prefix}${Math.round(seconds / 60)} min`;
+}
+
+/** "2000 m" if every step is a distance, "1:20" if every step is a time, otherwise "~9 min". */
+export function formatTotalValue(steps: readonly WorkoutStep[], boatClass: BoatClass): string {
+  const mode = STEP_MODES.find((candidate) => steps.every((step) => step.mode === candidate));
+  if (!mode) return formatTotalDuration(steps, boatClass);
+  return formatStepValue({ mode, value: sum(steps, (step) => step.value) });
 }

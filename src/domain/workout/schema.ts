@@ -12,8 +12,8 @@ import {
 
 export const MAX_STEP_COUNT = 50;
 export const MAX_NAME_LENGTH = 60;
-export const MAX_DESCRIPTION_LENGTH = 300;
-export const MAX_CUE_LENGTH = 120;
+const MAX_DESCRIPTION_LENGTH = 300;
+const MAX_CUE_LENGTH = 120;
 
 const VALUE_LIMITS: Record<StepMode, { min: number; max: number; unit: string }> = {
   time: { min: 5, max: 3600, unit: 's' },
@@ -70,19 +70,24 @@ export const workoutStepSchema = z
     if (message) context.addIssue({ code: 'custom', path: ['value'], message });
   });
 
+export function createStepListSchema<StepSchema extends z.ZodType>(
+  stepSchema: StepSchema,
+): z.ZodArray<StepSchema> {
+  return z
+    .array(stepSchema)
+    .min(1, 'Add at least one step')
+    .max(MAX_STEP_COUNT, `Maximum ${MAX_STEP_COUNT} steps`);
+}
+
 export const workoutSchema = z.object({
   id: z.string().min(1),
   builtIn: z.boolean(),
   name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name'),
   focus: z.enum(WORKOUT_FOCUSES),
   description: createTextSchema(MAX_DESCRIPTION_LENGTH),
-  steps: z
-    .array(workoutStepSchema)
-    .min(1, 'Add at least one step')
-    .max(MAX_STEP_COUNT, `Maximum ${MAX_STEP_COUNT} steps`)
-    .refine(
-      (steps) => steps.every((step, index) => step.order === index),
-      'The steps are out of order',
-    ),
+  steps: createStepListSchema(workoutStepSchema).refine(
+    (steps) => steps.every((step, index) => step.order === index),
+    'The steps are out of order',
+  ),
   createdAt: z.int().nonnegative(),
 }) satisfies z.ZodType<Workout>;

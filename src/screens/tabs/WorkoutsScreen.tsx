@@ -1,8 +1,78 @@
-import type { ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactNode } from 'react';
 
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { createOptions } from '../../components/ui/selection';
 import { TitleHeader } from '../../components/ui/TitleHeader';
+import { WorkoutList } from '../../components/workout/library/WorkoutList';
+import { BUILT_IN_WORKOUT_COUNT } from '../../domain/workout/builtInWorkouts';
+import { FOCUS_LABELS } from '../../domain/workout/labels';
+import { WORKOUT_FOCUSES, type WorkoutFocus } from '../../domain/workout/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useWorkouts } from '../../hooks/useWorkouts';
+import type { TabParams } from '../../navigation/routes';
 
-export function WorkoutsScreen(): ReactNode {
-  return <Screen header={<TitleHeader title="Workouts" />}>{null}</Screen>;
+const SEGMENT_OPTIONS = [
+  { value: 'guided', label: `Guided (${BUILT_IN_WORKOUT_COUNT})` },
+  { value: 'custom', label: 'My workouts' },
+] as const;
+
+const FOCUS_FILTER_OPTIONS = createOptions([null, ...WORKOUT_FOCUSES], (focus) =>
+  focus === null ? 'All' : FOCUS_LABELS[focus],
+);
+
+export function WorkoutsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParams, 'Workouts'>): ReactNode {
+  const rootNavigation = useAppNavigation();
+  const workoutsQuery = useWorkouts();
+  const [focus, setFocus] = useState<WorkoutFocus | null>(null);
+  const segment = route.params?.segment ?? 'guided';
+
+  function openEditor(): void {
+    rootNavigation.navigate('WorkoutEditor', {});
+  }
+
+  const header = (
+    <>
+      <TitleHeader
+        title="Workouts"
+        accessory={
+          <IconButton isPrimary icon="add" accessibilityLabel="New workout" onPress={openEditor} />
+        }
+      />
+      <SegmentedControl
+        label="Library"
+        options={SEGMENT_OPTIONS}
+        value={segment}
+        onChange={(selected) => navigation.setParams({ segment: selected })}
+      />
+      <ChipGroup
+        label="Filter by focus"
+        options={FOCUS_FILTER_OPTIONS}
+        value={focus}
+        onChange={setFocus}
+      />
+    </>
+  );
+  return (
+    <Screen hasTabBar layout="list" header={header}>
+      <QueryContent query={workoutsQuery} subject="the workouts">
+        {(workouts) => (
+          <WorkoutList
+            key={`${segment}-${focus}`}
+            workouts={workouts.filter((workout) => workout.builtIn === (segment === 'guided'))}
+            focus={focus}
+            onClearFocus={() => setFocus(null)}
+            onCreate={openEditor}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

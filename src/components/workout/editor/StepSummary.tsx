@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
+import type { StepType } from '../../../domain/workout/types';
+import { useTheme } from '../../../hooks/useTheme';
+import { STEP_ACCENTS } from '../../../theme/workoutAccents';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
+
+type StepSummaryProps = {
+  stepIndex: number;
+  type: StepType;
+  /** Undefined while the step is invalid. */
+  valueText: string | undefined;
+  detail: string;
+  hasError: boolean;
+  isExpanded: boolean;
+  onPress: () => void;
+};
+
+/** The part of a step card that is always visible. Pressing it expands or collapses the card. */
+export function StepSummary({
+  stepIndex,
+  type,
+  valueText,
+  detail,
+  hasError,
+  isExpanded,
+  onPress,
+}: StepSummaryProps): ReactNode {
+  const { colors } = useTheme();
+  const accent = STEP_ACCENTS[type];
+  const title = [STEP_TYPE_LABELS[type], valueText].filter(Boolean).join(' · ');
+  return (
+    <Touchable
+      aria-label={`Step ${stepIndex + 1}: ${title}, ${detail}`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.summary}
+    >
+      <View style={[styles.number, { backgroundColor: colors.accents[accent].tint }]}>
+        <AppText variant="badge" tone={accent} allowFontScaling={false}>
+          {stepIndex + 1}
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText variant="row" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone={hasError ? 'red' : 'secondary'} numberOfLines={1}>
+          {detail}
+        </AppText>
+      </View>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
+  number: {
+    width: 30,
+    height: 30,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { flex: 1, marginLeft: 10 },
+});
