@@ -60,7 +60,7 @@ function measureSample(recentSamples: Sample[], fix: ValidFix, nextFix?: ValidFi
     const odometerM = lastSample
       ? lastSample.odometerM + (speedMps * (fix.timeMs - lastSample.timeMs)) / 1000
       : 0;
-    return { ...fix, speedMps, odometerM, restPosition: null };
+    return { ...fix, speedMps, odometerM, restPosition: fix.speedMps === 0 ? fix : null };
   }
 
   const origin = lastSample.restPosition ?? { lat: lastSample.lat, lon: lastSample.lon };
