@@ -1,15 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Race, RaceCategory, RaceRecord } from '../domain/race/types';
 import { loadRaceSummary, type RaceSummary } from '../stores/queries/raceSummary';
-import {
-  loadRacedCategories,
-  loadTrendSummary,
-  type TrendSummary,
-} from '../stores/queries/trendSummary';
+import { loadSelectedTrend, type SelectedTrend } from '../stores/queries/trendSummary';
 import { useStorageAction, type Action } from './useAction';
+import { useProfile } from './useProfile';
 import { useStorageQuery } from './useStorageQuery';
-import { useStores } from './useStores';
+import { useServices, useStores } from './useStores';
 
 type RaceChanges = Partial<Pick<Race, 'notes' | 'officialMs'>>;
 
@@ -47,15 +44,13 @@ export function useBestRaces(): UseQueryResult<Race[]> {
   return useStorageQuery(['bestRaces'], (storage) => storage.races.listBestRaces());
 }
 
-export function useRacedCategories(): UseQueryResult<RaceCategory[]> {
-  return useStorageQuery(['racedCategories'], loadRacedCategories);
-}
-
-export function useTrendSummary({
-  distanceM,
-  boatClass,
-}: RaceCategory): UseQueryResult<TrendSummary | null> {
-  return useStorageQuery(['trendSummary', distanceM, boatClass], (storage) =>
-    loadTrendSummary(storage, { distanceM, boatClass }),
-  );
+/** Keeps the previous trend on screen while another category loads. */
+export function useSelectedTrend(selection: Partial<RaceCategory>): UseQueryResult<SelectedTrend> {
+  const { raceDistanceM: distanceM, boatClass } = useProfile();
+  const { storage } = useServices();
+  return useQuery({
+    queryKey: ['trend', selection, distanceM, boatClass],
+    queryFn: () => loadSelectedTrend(storage, selection, { distanceM, boatClass }),
+    placeholderData: keepPreviousData,
+  });
 }

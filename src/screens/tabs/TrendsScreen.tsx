@@ -11,42 +11,28 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { createOptions } from '../../components/ui/selection';
 import { TitleHeader } from '../../components/ui/TitleHeader';
 import { canDrawTrend } from '../../domain/race/analysis/trend';
-import { resolveTrendCategory } from '../../domain/race/analysis/trendCategory';
 import type { RaceCategory } from '../../domain/race/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useProfile } from '../../hooks/useProfile';
-import { useRacedCategories, useTrendSummary } from '../../hooks/useRaceQueries';
+import { useSelectedTrend } from '../../hooks/useRaceQueries';
 import { MIN_TARGET_SIZE } from '../../theme/layout';
 
 export function TrendsScreen(): ReactNode {
-  const categoriesQuery = useRacedCategories();
-  if (categoriesQuery.data) return <LoadedTrendsScreen racedCategories={categoriesQuery.data} />;
-  return (
-    <Screen hasTabBar header={<TitleHeader title="Trends" />}>
-      <QueryContent query={categoriesQuery} subject="your trends">
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
-}
-
-function LoadedTrendsScreen({ racedCategories }: { racedCategories: RaceCategory[] }): ReactNode {
   const navigation = useAppNavigation();
-  const profile = useProfile();
   const [selection, setSelection] = useState<Partial<RaceCategory>>({});
-  const { category, boatClasses } = resolveTrendCategory(selection, racedCategories, {
-    distanceM: profile.raceDistanceM,
-    boatClass: profile.boatClass,
-  });
-  const summaryQuery = useTrendSummary(category);
+  const trendQuery = useSelectedTrend(selection);
+  const { data } = trendQuery;
 
-  const exportButton = summaryQuery.data && canDrawTrend(summaryQuery.data.trend) && (
+  const exportButton = data?.summary && canDrawTrend(data.summary.trend) && (
     <Button
       label="Export PDF"
       icon="document-text-outline"
       variant="secondary"
       size="small"
-      onPress={() => navigation.navigate('ReportPreview', { subject: { type: 'trend', category } })}
+      onPress={() =>
+        navigation.navigate('ReportPreview', {
+          subject: { type: 'trend', category: data.category },
+        })
+      }
       style={styles.exportButton}
     />
   );
@@ -56,23 +42,27 @@ function LoadedTrendsScreen({ racedCategories }: { racedCategories: RaceCategory
       <SegmentedControl
         label="Trend distance"
         options={DISTANCE_OPTIONS}
-        value={category.distanceM}
+        value={selection.distanceM ?? data?.category.distanceM}
         onChange={(distanceM) => setSelection({ ...selection, distanceM })}
       />
     </>
   );
   return (
     <Screen hasTabBar header={header}>
-      {boatClasses.length > 0 && (
-        <ChipGroup
-          label="Trend boat class"
-          options={createOptions(boatClasses, String)}
-          value={category.boatClass}
-          onChange={(boatClass) => setSelection({ ...category, boatClass })}
-        />
-      )}
-      <QueryContent query={summaryQuery} subject="your trends">
-        {(summary) => <CategoryTrend distanceM={category.distanceM} summary={summary} />}
+      <QueryContent query={trendQuery} subject="your trends">
+        {({ category, boatClasses, summary }) => (
+          <>
+            {summary && (
+              <ChipGroup
+                label="Trend boat class"
+                options={createOptions(boatClasses, String)}
+                value={category.boatClass}
+                onChange={(boatClass) => setSelection({ ...category, boatClass })}
+              />
+            )}
+            <CategoryTrend distanceM={category.distanceM} summary={summary} />
+          </>
+        )}
       </QueryContent>
     </Screen>
   );

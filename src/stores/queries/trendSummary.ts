@@ -1,9 +1,12 @@
 import { calculateTrend, RECENT_RACE_COUNT, type Trend } from '../../domain/race/analysis/trend';
+import { resolveTrendCategory, type TrendCategory } from '../../domain/race/analysis/trendCategory';
 import type { RaceCategory, RaceRecord } from '../../domain/race/types';
 import type { RaceQuery, Storage } from '../../services/storage/Storage';
 
 /** `recentRaces` are the last `RECENT_RACE_COUNT` races of `trend`, newest first. */
 export type TrendSummary = { trend: Trend; recentRaces: RaceRecord[] };
+
+export type SelectedTrend = TrendCategory & { summary: TrendSummary | null };
 
 /** Returns null if the category has no finished race. */
 export async function loadTrendSummary(
@@ -17,9 +20,18 @@ export async function loadTrendSummary(
   return { trend, recentRaces };
 }
 
-/** Returns the category of the latest finished race, followed by every category that has one. */
-export async function loadRacedCategories(storage: Storage): Promise<RaceCategory[]> {
+/** Completes `selection` from the latest finished race, or else from `defaultCategory`. */
+export async function loadSelectedTrend(
+  storage: Storage,
+  selection: Partial<RaceCategory>,
+  defaultCategory: RaceCategory,
+): Promise<SelectedTrend> {
   const latestRaces = await storage.races.listRaces({ status: 'finished', limit: 1 });
-  const races = [...latestRaces, ...(await storage.races.listBestRaces())];
-  return races.map(({ distanceM, boatClass }) => ({ distanceM, boatClass }));
+  const racedCategories = [...latestRaces, ...(await storage.races.listBestRaces())];
+  const { category, boatClasses } = resolveTrendCategory(
+    selection,
+    racedCategories,
+    defaultCategory,
+  );
+  return { category, boatClasses, summary: await loadTrendSummary(storage, category) };
 }

@@ -1,7 +1,7 @@
 import { BOAT_CLASSES, type BoatClass, type RaceCategory } from '../types';
 
 /** `boatClasses` are the classes that have races at the distance of `category`. */
-type TrendCategory = { category: RaceCategory; boatClasses: BoatClass[] };
+export type TrendCategory = { category: RaceCategory; boatClasses: BoatClass[] };
 
 /**
  * Completes `selection` from the first of `racedCategories`, or else from `defaultCategory`. A boat
