@@ -2,15 +2,14 @@ import type { Report, ReportDocument } from '../domain/report/types';
 import { REPORTS_DIRECTORY } from '../services/documents/Documents';
 import type { Services } from '../services/Services';
 
-function hasSameRecordings(report: Report, document: ReportDocument): boolean {
-  return (
-    report.sessionId === document.sessionId && report.raceIds.join() === document.raceIds.join()
-  );
+function getRecordingKey({ sessionId, raceIds }: Report | ReportDocument): string {
+  return sessionId ?? raceIds.join();
 }
 
 /** Appends a number to `document.baseName` if a report of other recordings has that name. */
 function selectFilePath(document: ReportDocument, reports: Report[]): string {
-  const otherReports = reports.filter((report) => !hasSameRecordings(report, document));
+  const recordingKey = getRecordingKey(document);
+  const otherReports = reports.filter((report) => getRecordingKey(report) !== recordingKey);
   const reservedPaths = new Set(otherReports.map((report) => report.filePath));
   const basePath = `${REPORTS_DIRECTORY}/${document.baseName}`;
   let filePath = `${basePath}.pdf`;

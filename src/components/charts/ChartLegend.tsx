@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { createChartStyles } from '../../domain/chart/chartStyles';
@@ -13,7 +13,7 @@ import { ChartShapes } from './ChartShapes';
 export function ChartLegend({ chart }: { chart: Chart }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row aria-hidden isWrapping style={styles.legend}>
+    <View aria-hidden style={styles.legend}>
       {listLegendEntries(chart, createChartStyles(colors)).map(({ label, swatch }) => (
         <Row key={label} gap={5}>
           <Svg {...SWATCH_SIZE}>
@@ -24,8 +24,10 @@ export function ChartLegend({ chart }: { chart: Chart }): ReactNode {
           </AppText>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ legend: { rowGap: 2 } });
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
+});

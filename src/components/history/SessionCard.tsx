@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FOCUS_LABELS } from '../../domain/workout/labels';
+import { getOutcomeLabel } from '../../domain/workout/results/labels';
 import type { WorkoutSession } from '../../domain/workout/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTodayEpochMs } from '../../hooks/useTodayEpochMs';
@@ -35,7 +36,9 @@ export function SessionCard({ session }: { session: WorkoutSession }): ReactNode
         </AppText>
         <Row gap={6} isWrapping style={styles.badges}>
           <Badge accent={accent} label={FOCUS_LABELS[session.focus]} />
-          {session.status !== 'completed' && <Badge accent="slate" label="Ended early" />}
+          {session.status !== 'completed' && (
+            <Badge accent="slate" label={getOutcomeLabel(session)} />
+          )}
         </Row>
       </View>
     </Card>

@@ -22,6 +22,7 @@ const DISTANCE_STEPS_M = [25, 50, 100, 125, 250, 500, 1000, 1250];
 // Minimum spans keep measurement noise from filling the height of a chart.
 const MIN_SPEED_SPAN_MPS = 0.5;
 const MIN_DURATION_SPAN_MS = 2000;
+const MIN_PACE_AXIS_MAX_MPS = MIN_PACE_SPEED_MPS + MIN_SPEED_SPAN_MPS;
 
 /** Returns the first step of at least `minStep`, or else a multiple of the largest step. */
 function selectStep(steps: number[], minStep: number): number {
@@ -77,11 +78,12 @@ function calculatePaceMs(speedMps: number): number {
 
 /** Round paces converge as speed falls, so a tick too close to the previous one is omitted. */
 function createPaceAxis([slowestMps, fastestMps]: Extent): Axis {
-  const minGapMps = (fastestMps - slowestMps) / (MAX_INTERVAL_COUNT + 1);
-  const min = Math.max(0, slowestMps - minGapMps / 2);
-  const max = fastestMps + minGapMps / 2;
-  const minStepMs = calculatePaceMs(max - minGapMps) - calculatePaceMs(max);
+  const intervalMps = (fastestMps - slowestMps) / (MAX_INTERVAL_COUNT + 1);
+  const min = Math.max(0, slowestMps - intervalMps / 2);
+  const max = fastestMps + intervalMps / 2;
+  const minStepMs = calculatePaceMs(max - intervalMps) - calculatePaceMs(max);
   const stepMs = selectStep(DURATION_STEPS_MS, minStepMs);
+  const minGapMps = (2 * intervalMps) / 3;
 
   const paceTicks: AxisTick[] = [];
   for (const paceMs of listMultiples(stepMs, [calculatePaceMs(max), calculatePaceMs(min)])) {
@@ -95,7 +97,9 @@ function createPaceAxis([slowestMps, fastestMps]: Extent): Axis {
 /** An axis in metres per second with round ticks in `units`. Faster is higher in every unit. */
 export function createSpeedAxis(speedsMps: readonly number[], units: SpeedUnits): Axis {
   const [slowestMps, fastestMps] = calculateExtent(speedsMps, MIN_SPEED_SPAN_MPS);
-  if (units === 'per500') return createPaceAxis([slowestMps, fastestMps]);
+  if (units === 'per500') {
+    return createPaceAxis([slowestMps, Math.max(fastestMps, MIN_PACE_AXIS_MAX_MPS)]);
+  }
 
   const unitsPerMps = units === 'kmh' ? KMH_PER_MPS : 1;
   const intervalCount = MAX_INTERVAL_COUNT - 1;

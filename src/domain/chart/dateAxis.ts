@@ -11,13 +11,19 @@ import { startOfHour } from 'date-fns/startOfHour';
 import type { Axis } from './types';
 
 const MAX_TICK_COUNT = 4;
+const MAX_WIDE_TICK_COUNT = 3;
 const MAX_DAY_COUNTS = { dayTicks: 75, monthTicks: 330, monthAndYearTicks: 1100 };
 
 type DateInterval = { start: Date; end: Date };
 
-function createAxis(interval: DateInterval, tickDates: Date[], labelFormat: string): Axis {
+function createAxis(
+  interval: DateInterval,
+  tickDates: Date[],
+  labelFormat: string,
+  maxTickCount = MAX_TICK_COUNT,
+): Axis {
   const visibleDates = tickDates.filter((date) => date >= interval.start);
-  const stride = Math.ceil(visibleDates.length / MAX_TICK_COUNT);
+  const stride = Math.ceil(visibleDates.length / maxTickCount);
   return {
     min: interval.start.getTime(),
     max: interval.end.getTime(),
@@ -43,7 +49,7 @@ export function createDateAxis(firstEpochMs: number, lastEpochMs: number): Axis 
     return createAxis(days, eachMonthOfInterval(days), 'MMM');
   }
   if (dayCount <= MAX_DAY_COUNTS.monthAndYearTicks) {
-    return createAxis(days, eachMonthOfInterval(days), 'MMM ’yy');
+    return createAxis(days, eachMonthOfInterval(days), 'MMM ’yy', MAX_WIDE_TICK_COUNT);
   }
   return createAxis(days, eachYearOfInterval(days), 'yyyy');
 }

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { formatDate, formatDateTime } from '../../utils/date';
 import { formatMetres } from '../../utils/distance';
 import {
@@ -28,8 +30,9 @@ import { renderPage } from './page';
 import { renderRaceSplits } from './raceSplitTable';
 import type { ReportDocument, ReportSettings } from './types';
 
-/** Notes with more lines are printed as one paragraph, so that the report fits one page. */
-const MAX_NOTES_LINE_COUNT = 6;
+/** Notes that could need more lines lose their line breaks, so that the report fits one page. */
+const MAX_NOTES_LINE_COUNT = 11;
+const MIN_CHARACTERS_PER_LINE = 60;
 
 function createResultMetric(race: Race): ReportMetric {
   const metric = { label: getResultLabel(race), value: formatResult(race) };
@@ -70,7 +73,10 @@ function createSpeedMetric({ coveredM, elapsedMs }: Race, units: SpeedUnits): Re
 }
 
 function renderNotes(notes: string): Html {
-  return notes.split(/\r\n?|\n/).length > MAX_NOTES_LINE_COUNT
+  const lineCount = sum(notes.split(/\r\n?|\n/), (line) =>
+    Math.max(1, Math.ceil(line.length / MIN_CHARACTERS_PER_LINE)),
+  );
+  return lineCount > MAX_NOTES_LINE_COUNT
     ? buildHtml`<p dir="auto">${notes}</p>`
     : buildHtml`<p dir="auto" class="multiline">${notes}</p>`;
 }

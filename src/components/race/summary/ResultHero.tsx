@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatResult, getResultLabel, PACING_PATTERN_LABELS } from '../../../domain/race/labels';
 import type { Race } from '../../../domain/race/types';
@@ -31,8 +31,9 @@ function listDetails(race: Race, units: SpeedUnits): string[] {
 export function ResultHero({ race, isBest }: { race: Race; isBest: boolean }): ReactNode {
   const { isNarrow } = useCompactLayout();
   const { units } = useProfile();
+  const isFinished = race.status === 'finished';
   return (
-    <HeroCard accent={race.status === 'finished' ? 'blue' : 'slate'}>
+    <HeroCard accent={isFinished ? 'blue' : 'slate'}>
       <AppText variant="label" tone="onSolid">
         {getResultLabel(race)}
       </AppText>
@@ -40,17 +41,17 @@ export function ResultHero({ race, isBest }: { race: Race; isBest: boolean }): R
         {formatResult(race)}
       </LargeNumber>
       <Row gap={6} isWrapping>
-        <GoalBadge race={race} />
+        {isFinished ? <GoalBadge race={race} /> : <Badge accent="amber" label="Aborted" />}
         {isBest && <PersonalBestBadge />}
         {race.pacingPattern && <Badge label={PACING_PATTERN_LABELS[race.pacingPattern]} />}
       </Row>
-      <Row isWrapping style={styles.details}>
+      <View style={styles.details}>
         {listDetails(race, units).map((detail) => (
           <AppText key={detail} variant="bodyStrong" tone="onSolid">
             {detail}
           </AppText>
         ))}
-      </Row>
+      </View>
       <AppText variant="caption" tone="onSolid">
         {formatDateTime(race.startedAt)}
       </AppText>
@@ -58,4 +59,6 @@ export function ResultHero({ race, isBest }: { race: Race; isBest: boolean }): R
   );
 }
 
-const styles = StyleSheet.create({ details: { marginTop: 6, marginBottom: -4, rowGap: 0 } });
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, marginTop: 6 },
+});

@@ -11,12 +11,12 @@ import { Row } from '../../ui/Row';
 const RANK_ACCENTS: Record<SplitRank, Accent> = { fastest: 'green', slowest: 'amber' };
 /** Splits differ by a few percent, so a bar shows only this range below the fastest speed. */
 const BAR_RANGE_MPS = 1.5;
-const MIN_BAR_FRACTION = 0.06;
+const MIN_BAR_FRACTION = 0.2;
 
-type SplitBarProps = { split: ComparedSplit; fastestMps: number; height: number };
+type SplitBarProps = { split: ComparedSplit; fastestMps: number };
 
 /** A bar that is longer for a faster split. */
-export function SplitBar({ split, fastestMps, height }: SplitBarProps): ReactNode {
+export function SplitBar({ split, fastestMps }: SplitBarProps): ReactNode {
   const { colors } = useTheme();
   const fraction = clampValue(
     1 - (fastestMps - split.speedMps) / BAR_RANGE_MPS,
@@ -24,7 +24,7 @@ export function SplitBar({ split, fastestMps, height }: SplitBarProps): ReactNod
     1,
   );
   const backgroundColor = colors.accents[split.rank ? RANK_ACCENTS[split.rank] : 'blue'].fill;
-  return <View style={[styles.bar, { width: `${100 * fraction}%`, height, backgroundColor }]} />;
+  return <View style={[styles.bar, { width: `${100 * fraction}%`, backgroundColor }]} />;
 }
 
 function LegendEntry({ label, accent }: { label: string; accent: Accent }): ReactNode {
@@ -49,4 +49,4 @@ export function SplitBarLegend({ hasRanks }: { hasRanks: boolean }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bar: { borderRadius: 5 }, swatch: { width: 14, height: 5 } });
+const styles = StyleSheet.create({ bar: { height: 10, borderRadius: 5 }, swatch: { width: 14 } });

@@ -12,7 +12,11 @@ import { SplitBar } from './SplitBar';
 
 export type DeltaColumn = { heading: string; key: 'bestDeltaMs' | 'planDeltaMs' };
 
-type SplitRowProps = { split: ComparedSplit; fastestMps: number; deltaColumns: DeltaColumn[] };
+type ColumnProps = { deltaColumns: DeltaColumn[]; hasBar: boolean };
+type SplitRowProps = ColumnProps & { split: ComparedSplit; fastestMps: number };
+
+/** Flex weight of the bar column, indexed by the number of delta columns. */
+const BAR_FLEX_WEIGHTS = [20, 10, 8];
 
 function formatDelta(deltaMs: number | null): string {
   return deltaMs === null ? MISSING_VALUE : formatSignedSeconds(deltaMs);
@@ -41,6 +45,7 @@ function Cell({
   ...textProps
 }: ComponentProps<typeof AppText>): ReactNode {
   const { isNarrow } = useCompactLayout();
+  const valueStyle = isNarrow ? styles.narrowValue : styles.value;
   return (
     <AppText
       variant={variant}
@@ -49,19 +54,19 @@ function Cell({
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={1.15}
-      style={[variant === 'label' ? styles.heading : isNarrow && styles.narrowText, style]}
+      style={[variant === 'label' ? styles.heading : valueStyle, style]}
       {...textProps}
     />
   );
 }
 
-export function SplitHeaderRow({ deltaColumns }: Pick<SplitRowProps, 'deltaColumns'>): ReactNode {
+export function SplitHeaderRow({ deltaColumns, hasBar }: ColumnProps): ReactNode {
   return (
     <Row gap={0}>
       <Cell role="heading" variant="label" tone="secondary" align="left" style={styles.distance}>
         Splits
       </Cell>
-      {deltaColumns.length === 0 && <View style={styles.inlineBar} />}
+      {hasBar && <View style={{ flex: BAR_FLEX_WEIGHTS[deltaColumns.length] }} />}
       {['Time', 'Total'].map((heading) => (
         <Cell key={heading} aria-hidden variant="label" tone="secondary" style={styles.time}>
           {heading}
@@ -76,38 +81,35 @@ export function SplitHeaderRow({ deltaColumns }: Pick<SplitRowProps, 'deltaColum
   );
 }
 
-/** The speed bar is in the row, or below it if `deltaColumns` need the width. */
-export function SplitRow({ split, fastestMps, deltaColumns }: SplitRowProps): ReactNode {
-  const isBarInline = deltaColumns.length === 0;
-  const bar = <SplitBar split={split} fastestMps={fastestMps} height={isBarInline ? 10 : 4} />;
+export function SplitRow({ split, fastestMps, deltaColumns, hasBar }: SplitRowProps): ReactNode {
   return (
-    <View accessible aria-label={describeSplit(split, deltaColumns)} style={styles.row}>
-      <Row gap={0}>
-        <Cell align="left" style={styles.distance}>
-          {formatMetres(split.atM)}
+    <Row accessible aria-label={describeSplit(split, deltaColumns)} gap={0}>
+      <Cell align="left" style={styles.distance}>
+        {formatMetres(split.atM)}
+      </Cell>
+      {hasBar && (
+        <View style={{ flex: BAR_FLEX_WEIGHTS[deltaColumns.length] }}>
+          <SplitBar split={split} fastestMps={fastestMps} />
+        </View>
+      )}
+      <Cell style={styles.time}>{formatSplitTime(split.splitMs)}</Cell>
+      <Cell variant="caption" tone="secondary" style={styles.time}>
+        {formatRaceTime(split.cumMs)}
+      </Cell>
+      {deltaColumns.map(({ key }) => (
+        <Cell key={key} tone={getDeltaTone(split[key])} style={styles.delta}>
+          {formatDelta(split[key])}
         </Cell>
-        {isBarInline && <View style={styles.inlineBar}>{bar}</View>}
-        <Cell style={styles.time}>{formatSplitTime(split.splitMs)}</Cell>
-        <Cell variant="caption" tone="secondary" style={styles.time}>
-          {formatRaceTime(split.cumMs)}
-        </Cell>
-        {deltaColumns.map(({ key }) => (
-          <Cell key={key} tone={getDeltaTone(split[key])} style={styles.delta}>
-            {formatDelta(split[key])}
-          </Cell>
-        ))}
-      </Row>
-      {!isBarInline && bar}
-    </View>
+      ))}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 4 },
   heading: { letterSpacing: 0.5 },
-  narrowText: { fontSize: 12 },
-  distance: { flex: 11 },
-  inlineBar: { flex: 18 },
-  time: { flex: 11 },
+  value: { fontSize: 13 },
+  narrowValue: { fontSize: 12 },
+  distance: { flex: 12 },
+  time: { flex: 12 },
   delta: { flex: 10 },
 });

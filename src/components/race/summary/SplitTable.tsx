@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { compareSplits } from '../../../domain/race/analysis/splitComparison';
 import { SPLIT_DELTA_EXPLANATION } from '../../../domain/race/labels';
 import type { RaceRecord } from '../../../domain/race/types';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { SplitBarLegend } from './SplitBar';
@@ -12,25 +13,28 @@ import { SplitHeaderRow, SplitRow, type DeltaColumn } from './SplitRow';
 type SplitTableProps = { race: RaceRecord; comparisonRace: RaceRecord | null };
 
 export function SplitTable({ race, comparisonRace }: SplitTableProps): ReactNode {
+  const { isNarrow } = useCompactLayout();
   const splits = compareSplits(race, comparisonRace);
   const fastestMps = Math.max(...splits.map((split) => split.speedMps));
   const deltaColumns: DeltaColumn[] = [];
   if (comparisonRace) deltaColumns.push({ heading: 'Best', key: 'bestDeltaMs' });
   if (race.plannedSplits.length > 0) deltaColumns.push({ heading: 'Plan', key: 'planDeltaMs' });
+  const hasBars = !isNarrow || deltaColumns.length < 2;
 
   return (
     <Card>
-      <SplitHeaderRow deltaColumns={deltaColumns} />
+      <SplitHeaderRow deltaColumns={deltaColumns} hasBar={hasBars} />
       {splits.map((split) => (
         <SplitRow
           key={split.index}
           split={split}
           fastestMps={fastestMps}
           deltaColumns={deltaColumns}
+          hasBar={hasBars}
         />
       ))}
       <View style={styles.footer}>
-        <SplitBarLegend hasRanks={splits.some((split) => split.rank !== null)} />
+        {hasBars && <SplitBarLegend hasRanks={splits.some((split) => split.rank !== null)} />}
         {deltaColumns.length > 0 && (
           <AppText variant="caption" tone="secondary">
             {SPLIT_DELTA_EXPLANATION}

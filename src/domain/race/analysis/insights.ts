@@ -20,7 +20,7 @@ function describePattern(pattern: PacingPattern, quarterTimesMs: QuarterTimesMs)
     case 'even':
       return 'The second half was within 2% of the speed of the first, so the pace held from start to finish.';
     case 'positive':
-      return `The second half took ${halfDifference} s longer than the first. That is the usual shape of a sprint race: a fast start, then a gradual slowing.`;
+      return `The second half took ${halfDifference} s longer than the first. A fast start and a gradual slowing is usual in a sprint race.`;
     case 'negative':
       return `The second half was ${halfDifference} s quicker than the first. A strong finish like this may leave room for a faster start.`;
     case 'fade':
