@@ -1,0 +1,46 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Linking } from 'react-native';
+
+import type { HapticCue } from '../../domain/recording/types';
+import { createSerialQueue } from '../serialQueue';
+import type { Device } from './Device';
+
+const KEEP_AWAKE_TAG = 'live-screen';
+
+const HAPTIC_EFFECTS: Record<HapticCue, () => Promise<void>> = {
+  countdown: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  start: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
+  finish: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+const enqueueTask = createSerialQueue();
+
+/** A missing vibrator or a destroyed Android activity must not interrupt a recording. */
+function ignoreRejection(operation: Promise<void>): void {
+  void Promise.allSettled([operation]);
+}
+
+async function applyKeepAwake(isEnabled: boolean): Promise<void> {
+  // Android ignores an activation while it still holds the tag of a destroyed activity.
+  await deactivateKeepAwake(KEEP_AWAKE_TAG);
+  if (isEnabled) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+}
+
+export const expoDevice: Device = {
+  appVersion: Constants.expoConfig?.version ?? '',
+  createId: randomUUID,
+  playHaptic: (cue) => ignoreRejection(HAPTIC_EFFECTS[cue]()),
+  setKeepAwake: (isEnabled) => ignoreRejection(enqueueTask(() => applyKeepAwake(isEnabled))),
+  openSystemSettings: () => ignoreRejection(Linking.openSettings()),
+
+  addForegroundListener(listener) {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,11 @@
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that starts each task after all earlier tasks have settled. */
+export function createSerialQueue(): SerialQueue {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousTask.then(() => task());
+    previousTask = Promise.allSettled([result]);
+    return result;
+  };
+}
