@@ -2,8 +2,12 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import rootConfig from '../app.config';
+import { createAppConfig } from '../app.config';
 
-const config: ExpoConfig = { ...rootConfig, platforms: ['ios', 'android', 'web'] };
+// A development build loads its bundle from Metro, so it keeps INTERNET and the dev client.
+const config: ExpoConfig = {
+  ...createAppConfig({ rootDirectory: '..', blockedPermissions: [], skippedPlugins: [] }),
+  platforms: ['ios', 'android', 'web'],
+};
 
 export default config;
