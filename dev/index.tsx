@@ -1,29 +1,28 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import type { ReactNode } from 'react';
+import { Suspense, use, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from '../src/App';
-import { asyncStorageOnboardingFlag } from '../src/services/storage/asyncStorageOnboardingFlag';
-import { createExpoStorage } from '../src/services/storage/createExpoStorage';
-import { browserDevice } from './browser/browserDevice';
-import { browserDocuments } from './browser/browserDocuments';
-import { browserVoice } from './browser/browserVoice';
-import { createSimulator } from './simulator/createSimulator';
+import { createBrowserServices } from './browser/createBrowserServices';
+import { createSimulator, type PlatformServices } from './simulator/createSimulator';
 import { SimulatorLayout } from './simulator/SimulatorLayout';
 
-const simulator = createSimulator({
-  device: browserDevice,
-  documents: browserDocuments,
-  onboardingFlag: asyncStorageOnboardingFlag,
-  storage: createExpoStorage(),
-  voice: browserVoice,
-});
+async function loadPlatformServices(): Promise<PlatformServices> {
+  if (Platform.OS === 'web') return createBrowserServices();
+  // Metro bundles a dynamic import on request. The native PDF view cannot be bundled for the web.
+  const { createPhoneServices } = await import('../src/services/createPhoneServices');
+  return createPhoneServices();
+}
+
+const simulatorPromise = loadPlatformServices().then(createSimulator);
 
 // Playwright and the JavaScript console control the simulator through this global.
-Object.assign(globalThis, { simulator });
+void simulatorPromise.then((simulator) => Object.assign(globalThis, { simulator }));
 
-function DevRoot(): ReactNode {
+function SimulatedApp(): ReactNode {
+  const simulator = use(simulatorPromise);
   return (
     <SimulatorLayout simulator={simulator}>
       <App services={simulator.stores.services} />
@@ -31,4 +30,8 @@ function DevRoot(): ReactNode {
   );
 }
 
-registerRootComponent(DevRoot);
+registerRootComponent(() => (
+  <Suspense>
+    <SimulatedApp />
+  </Suspense>
+));
