@@ -1,7 +1,9 @@
 import { sum } from 'd3-array';
 
+import { formatDistance } from '../../utils/distance';
+import { roundToDecimals } from '../../utils/math';
+import { formatClockTime } from '../../utils/time';
 import type { BoatClass } from '../race/types';
-import { formatStepValue } from './stepFormat';
 import { STEP_MODES, type WorkoutStep } from './types';
 import { ZONES } from './zones';
 
@@ -22,16 +24,20 @@ export function estimateStepDurationMs(step: WorkoutStep, boatClass: BoatClass):
   return (step.value / (step.targetSpeedMps ?? zoneSpeedMps)) * 1000;
 }
 
-/** "45 s" or "38 min". With any distance step the total is an estimate: "~41 min". */
+/** "45 s", "38 min" or "2.1 h". With any distance step the total is an estimate: "~41 min". */
 export function formatTotalDuration(steps: readonly WorkoutStep[], boatClass: BoatClass): string {
   const seconds = Math.round(sum(steps, (step) => estimateStepDurationMs(step, boatClass)) / 1000);
   const prefix = steps.some((step) => step.mode === 'distance') ? '~' : '';
-  return seconds < 60 ? `${prefix}${seconds} s` : `${prefix}${Math.round(seconds / 60)} min`;
+  const minutes = Math.round(seconds / 60);
+  if (seconds < 60) return `${prefix}${seconds} s`;
+  if (minutes < 100) return `${prefix}${minutes} min`;
+  return `${prefix}${roundToDecimals(minutes / 60, 1)} h`;
 }
 
-/** "2000 m" if every step is a distance, "1:20" if every step is a time, otherwise "~9 min". */
+/** "2.0 km" if every step is a distance, "1:20" if every step is a time, otherwise "~9 min". */
 export function formatTotalValue(steps: readonly WorkoutStep[], boatClass: BoatClass): string {
   const mode = STEP_MODES.find((candidate) => steps.every((step) => step.mode === candidate));
   if (!mode) return formatTotalDuration(steps, boatClass);
-  return formatStepValue({ mode, value: sum(steps, (step) => step.value) });
+  const total = sum(steps, (step) => step.value);
+  return mode === 'time' ? formatClockTime(total * 1000) : formatDistance(total);
 }

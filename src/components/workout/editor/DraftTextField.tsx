@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useController, type FieldPathByValue } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import type { WorkoutDraft } from '../../../domain/workout/editor/draft';
 import { TextField } from '../../ui/TextField';
@@ -17,7 +18,11 @@ export function DraftTextField({ name, ...fieldProps }: DraftTextFieldProps): Re
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      style={fieldProps.multiline && styles.multiline}
       {...fieldProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ multiline: { minHeight: 50 } });

@@ -58,12 +58,12 @@ export function RepeatSheet({ steps, stepIndex, onConfirm, onClose }: RepeatShee
       }
     >
       <Field
-        label="Times in all"
+        label="Repetitions"
         hint={`The workout will have ${totalStepCount} of ${MAX_STEP_COUNT} steps.`}
         error={isWithinLimit ? undefined : LIMIT_ERROR}
       >
         <ChipGroup
-          label="Times in all"
+          label="Repetitions"
           options={createOptions(range(MIN_REPETITION_COUNT, maxCount + 1), String)}
           value={repetitionCount}
           onChange={(count) => updateSelection({ repetitionCount: count })}

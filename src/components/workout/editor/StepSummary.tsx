@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
 import type { StepType } from '../../../domain/workout/types';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useTheme } from '../../../hooks/useTheme';
 import { STEP_ACCENTS } from '../../../theme/workoutAccents';
 import { AppText } from '../../ui/AppText';
@@ -31,6 +32,7 @@ export function StepSummary({
   onPress,
 }: StepSummaryProps): ReactNode {
   const { colors } = useTheme();
+  const { isNarrow } = useCompactLayout();
   const accent = STEP_ACCENTS[type];
   const title = [STEP_TYPE_LABELS[type], valueText].filter(Boolean).join(' · ');
   return (
@@ -53,7 +55,9 @@ export function StepSummary({
           {detail}
         </AppText>
       </View>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
+      {!isNarrow && (
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
+      )}
     </Touchable>
   );
 }

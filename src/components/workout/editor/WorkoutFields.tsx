@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import type { WorkoutDraft } from '../../../domain/workout/editor/draft';
 import { FOCUS_LABELS } from '../../../domain/workout/labels';
@@ -27,11 +26,7 @@ export function WorkoutFields(): ReactNode {
         label="Description"
         placeholder="Optional: what this workout is for"
         multiline
-        submitBehavior="blurAndSubmit"
-        style={styles.description}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({ description: { minHeight: 68 } });

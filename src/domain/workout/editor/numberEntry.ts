@@ -8,9 +8,10 @@ import {
 } from '../../../utils/speed';
 import { parseTargetTime } from '../../race/timeEntry';
 
-const INTEGER_PATTERN = /^\d+$/;
-const DECIMAL_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)$/;
-const DURATION_PATTERN = /^\d+(:[0-5]\d){0,2}$/;
+// The digit counts are bounded, so that no entry converts to Infinity.
+const INTEGER_PATTERN = /^\d{1,9}$/;
+const DECIMAL_PATTERN = /^(\d{1,9}([.,]\d*)?|[.,]\d+)$/;
+const DURATION_PATTERN = /^\d{1,9}(:[0-5]\d){0,2}$/;
 
 /** Trims the text, and converts the full-width digits and colon of East Asian keyboards. */
 function normalizeEntry(text: string): string {
