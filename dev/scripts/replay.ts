@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { parseTargetTime } from '../../src/domain/race/timeEntry';
 import { BOAT_CLASSES, RACE_DISTANCES_M } from '../../src/domain/race/types';
+import { MISSING_VALUE } from '../../src/utils/text';
 import { formatRaceTime, formatSplitTime } from '../../src/utils/time';
 import { replayTrack, type ReplayOptions, type ReplayResult } from '../tracks/replayTrack';
 import { parseTrackFile } from '../tracks/trackFile';
@@ -47,7 +48,15 @@ function parseCommandLine(): { options: ReplayOptions; isJson: boolean; files: s
 }
 
 function formatColumns(...cells: string[]): string {
-  return cells.map((cell) => cell.padStart(9)).join('');
+  return cells.map((cell) => cell.padStart(10)).join('');
+}
+
+/** Returns the projection and the forecast of the first sample at or beyond `atM`. */
+function formatPredictions({ samples }: ReplayResult, atM: number): string[] {
+  const sample = samples.find(({ cumDistM }) => cumDistM >= atM);
+  return [sample?.projectedMs, sample?.forecastMs].map((timeMs) =>
+    timeMs ? formatRaceTime(timeMs) : MISSING_VALUE,
+  );
 }
 
 function formatResult(file: string, result: ReplayResult): string {
@@ -55,11 +64,17 @@ function formatResult(file: string, result: ReplayResult): string {
     result.finishedMs === null
       ? result.status
       : `finished in ${formatRaceTime(result.finishedMs)}, ${result.pacingPattern}`;
+  const start = result.startOffsetMs ? `started at ${formatRaceTime(result.startOffsetMs)}, ` : '';
   return [
-    `${file}: ${outcome}`,
-    formatColumns('At', 'Split', 'Total'),
+    `${file}: ${start}${outcome}`,
+    formatColumns('At', 'Split', 'Total', 'Projected', 'Forecast'),
     ...result.splits.map(({ atM, splitMs, cumMs }) =>
-      formatColumns(`${atM} m`, formatSplitTime(splitMs), formatRaceTime(cumMs)),
+      formatColumns(
+        `${atM} m`,
+        formatSplitTime(splitMs),
+        formatRaceTime(cumMs),
+        ...formatPredictions(result, atM),
+      ),
     ),
     '',
     ...result.announcements.map(

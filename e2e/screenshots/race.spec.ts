@@ -27,6 +27,52 @@ test('race setup', async ({ app }) => {
   }
 });
 
+test('pace source and race plan', async ({ app }) => {
+  await app.pressButton(/^Race plan/);
+  await app.captureScreenshot('race-plan-no-target');
+  await app.pressButton('Back to setup');
+  await app.enterText('Target time', '420');
+  await app.pressButton(/^Race plan/);
+  await app.captureScreenshot('race-plan-default');
+  await app.pressButton('Close');
+  await app.loadSampleSeason();
+  await app.selectOption('5000 m', 'Distance');
+  await app.enterText('Target time', '24:00.0');
+  await app.captureScreenshot('race-setup-long-target');
+  await app.pressButton(/^Race plan/);
+  await app.getText('4500 m').scrollIntoViewIfNeeded();
+  await app.captureScreenshot('race-plan-learned');
+  await app.pressButton('Close');
+  await app.pressButton(/^Pace me by/);
+  await app.captureScreenshot('race-setup-pace-sources');
+});
+
+test('movement start paced by the forecast', async ({ app }) => {
+  await app.enterText('Target time', '420');
+  await app.pressButton(/^Start mode/);
+  await app.selectOption('When I start paddling');
+  await app.pressButton(/^Pace me by/);
+  await app.selectOption('Race forecast');
+  await app.configureSimulator({ isSpeedConstant: true, speedMps: 1.2, timeScale: 10 });
+  await app.getText('Check volume').scrollIntoViewIfNeeded();
+  await app.captureScreenshot('race-setup-end');
+  await app.pressButton('Start');
+  await app.waitForText('Stop the boat');
+  await app.captureScreenshot('race-armed-moving');
+  await app.configureSimulator({ speedMps: 0, hasSignal: false });
+  await app.waitForText('Waiting for GPS');
+  await app.captureScreenshot('race-armed-no-gps');
+  await app.configureSimulator({ hasSignal: true });
+  await app.waitForText('Ready');
+  await app.captureScreenshot('race-armed-ready');
+  await app.configureSimulator({ isSpeedConstant: false, speedMps: 4, timeScale: 1 });
+  await app.waitForText('Keep going');
+  await app.captureScreenshot('race-armed-accelerating');
+  await app.configureSimulator({ timeScale: 10 });
+  await app.waitForText('Ahead');
+  await app.captureScreenshot('race-live-forecast');
+});
+
 test('live race with a target', async ({ app, page }) => {
   await app.enterText('Target time', '420');
   await app.pressButton('Start');

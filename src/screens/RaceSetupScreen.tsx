@@ -8,8 +8,10 @@ import { useAccessProblem } from '../components/gps/useAccessProblem';
 import {
   BOAT_CLASS_OPTIONS,
   DISTANCE_OPTIONS,
+  PACE_SOURCE_OPTIONS,
   START_MODE_OPTIONS,
 } from '../components/race/options';
+import { RacePlanRow } from '../components/race/setup/RacePlanRow';
 import { TargetTimeCard } from '../components/race/setup/TargetTimeCard';
 import { VoiceUpdatesSection } from '../components/race/setup/VoiceUpdatesSection';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -55,6 +57,7 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
     startMode,
     updateMode,
     announceSplits,
+    paceSource,
     updateProfile,
   } = profile;
   const accessProblem = useAccessProblem();
@@ -62,9 +65,10 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
   const [targetText, setTargetText] = useTargetText(distanceM);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const targetInputRef = useRef<TextInput>(null);
+  const { timeMs: targetMs } = parseTargetTime(targetText);
+  const category = { distanceM, boatClass };
 
   function handleStart(): void {
-    const { timeMs: targetMs } = parseTargetTime(targetText);
     if (targetMs === undefined) {
       setIsSubmitted(true);
       targetInputRef.current?.focus();
@@ -73,13 +77,13 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
     Keyboard.dismiss();
     const updateEvery = profile.updateEvery[updateMode];
     race.armRace({
-      distanceM,
-      boatClass,
+      ...category,
       targetMs,
       startMode,
       updateMode,
       updateEvery,
       announceSplits,
+      paceSource,
     });
     navigation.navigate('RaceLive');
   }
@@ -104,7 +108,7 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
       />
       <SectionLabel>Target time</SectionLabel>
       <TargetTimeCard
-        category={{ distanceM, boatClass }}
+        category={category}
         text={targetText}
         isSubmitted={isSubmitted}
         onChangeText={setTargetText}
@@ -126,6 +130,14 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
           value={startMode}
           onChange={(mode) => updateProfile({ startMode: mode })}
         />
+        <SelectRow
+          icon="analytics-outline"
+          label="Pace me by"
+          options={PACE_SOURCE_OPTIONS}
+          value={paceSource}
+          onChange={(source) => updateProfile({ paceSource: source })}
+        />
+        <RacePlanRow category={category} targetMs={targetMs ?? null} />
         <VoiceCheckRow title="Check volume" />
       </ListGroup>
     </Screen>

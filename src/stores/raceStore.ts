@@ -1,3 +1,4 @@
+import { createDefaultPacingProfile } from '../domain/race/forecast/defaultProfiles';
 import { advanceRace } from '../domain/race/live/advanceRace';
 import {
   createRaceState,
@@ -6,11 +7,13 @@ import {
   type RaceEvent,
   type RaceState,
 } from '../domain/race/live/raceState';
-import type { RaceRecord } from '../domain/race/types';
+import type { RaceCategory, RaceRecord } from '../domain/race/types';
+import { loadPacingProfile } from './queries/pacingProfile';
 import { createRecorder, type Recorder, type RecorderDependencies } from './recorder';
 
 export type RaceStore = Recorder<RaceState, RaceEvent, RaceRecord> & {
-  armRace(config: Omit<RaceConfig, 'id'>): void;
+  /** Arms at once with the default profile, which the paddler's own replaces when it has loaded. */
+  armRace(config: Omit<RaceConfig, 'id' | 'pacingProfile'>): void;
   startArmedRace(): void;
 };
 
@@ -23,14 +26,22 @@ export function createRaceStore(dependencies: RecorderDependencies): RaceStore {
     saveRecord: (repositories, record) => repositories.races.saveRace(record),
   });
 
+  async function applyOwnProfile(raceId: string, category: RaceCategory): Promise<void> {
+    const pacingProfile = await loadPacingProfile(dependencies.services.storage, category);
+    recorder.dispatchEvent(() => ({ type: 'profileLoaded', raceId, pacingProfile }));
+  }
+
   return {
     ...recorder,
 
     armRace(config) {
       const id = dependencies.services.device.createId();
+      const pacingProfile = createDefaultPacingProfile(config.distanceM);
       recorder.beginRecording((nowMs, epochMs) =>
-        createRaceState({ ...config, id }, nowMs, epochMs),
+        createRaceState({ ...config, id, pacingProfile }, nowMs, epochMs),
       );
+      // If the history cannot be read, the race keeps the default profile.
+      void Promise.allSettled([applyOwnProfile(id, config)]);
     },
 
     startArmedRace: () => recorder.dispatchEvent((nowMs) => ({ type: 'start', nowMs })),

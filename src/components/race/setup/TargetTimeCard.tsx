@@ -19,6 +19,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Touchable } from '../../ui/Touchable';
 
+/** A longer target, such as 25:00.0, leaves no room for the "Use best" button beside it. */
+const MAX_INLINE_TEXT_LENGTH = 6;
+
 type TargetTimeCardProps = {
   category: RaceCategory;
   text: string;
@@ -59,6 +62,14 @@ export function TargetTimeCard({
     if (entry.timeMs) onChangeText(formatRaceTime(entry.timeMs));
   }
 
+  const bestText = bestMs === null ? null : formatRaceTime(bestMs);
+  const isBestInline = !isNarrow && text.length <= MAX_INLINE_TEXT_LENGTH;
+  const bestButton = bestText !== null && bestText !== text && (
+    <Touchable onPress={() => onChangeText(bestText)} style={styles.bestButton}>
+      <Badge accent="amber" label={`Use best ${bestText}`} />
+    </Touchable>
+  );
+
   return (
     <Card style={[styles.card, error !== undefined && { borderColor: colors.accents.red.fill }]}>
       <Row gap={8}>
@@ -78,6 +89,7 @@ export function TargetTimeCard({
           allowFontScaling={false}
           style={[styles.input, isNarrow && styles.narrowInput, { color: colors.text }]}
         />
+        {isBestInline && bestButton}
         {text !== '' && (
           <IconButton
             icon="close"
@@ -85,13 +97,9 @@ export function TargetTimeCard({
             onPress={() => onChangeText('')}
           />
         )}
-        {text === '' && bestMs !== null && (
-          <Touchable onPress={() => onChangeText(formatRaceTime(bestMs))} style={styles.bestButton}>
-            <Badge accent="amber" label={`Use best ${formatRaceTime(bestMs)}`} />
-          </Touchable>
-        )}
       </Row>
       <FieldMessage error={error} hint={describeTarget(entry.timeMs, category.distanceM, units)} />
+      {!isBestInline && bestButton}
     </Card>
   );
 }
@@ -100,5 +108,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 8, paddingBottom: 14 },
   input: { flex: 1, minWidth: 0, height: 64, padding: 0, fontFamily: FONTS.numeric, fontSize: 52 },
   narrowInput: { fontSize: 42 },
-  bestButton: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  bestButton: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', alignItems: 'flex-start' },
 });

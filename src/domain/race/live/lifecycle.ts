@@ -2,6 +2,8 @@ import { roundToDecimals } from '../../../utils/math';
 import { calculateCountdownSeconds, createCountdownAnnouncements } from '../../recording/countdown';
 import { createTransition } from '../../recording/transition';
 import type { Transition } from '../../recording/types';
+import { discardRestDrift } from '../../tracking/restPosition';
+import { calculatePlannedSplits } from '../forecast/pacingProfile';
 import { calculateQuarterTimesMs, classifyPacingPattern } from '../pacingPattern';
 import type { RaceRecord } from '../types';
 import type { RaceState } from './raceState';
@@ -21,7 +23,7 @@ export function calculateTotals(
 
 export function startRace(state: RaceState, startMs: number): Transition<RaceState> {
   if (state.status !== 'armed') return createTransition(state);
-  const { id, distanceM, boatClass, targetMs } = state.config;
+  const { id, distanceM, boatClass, targetMs, pacingProfile } = state.config;
   const record: RaceRecord = {
     id,
     distanceM,
@@ -34,12 +36,14 @@ export function startRace(state: RaceState, startMs: number): Transition<RaceSta
     pacingPattern: null,
     notes: '',
     splits: [],
-    plannedSplits: [],
+    plannedSplits:
+      targetMs === null ? [] : calculatePlannedSplits(pacingProfile, distanceM, targetMs),
     markTimesMs: [],
     ...calculateTotals(state),
   };
+  const tracker = discardRestDrift(state.tracker);
   return createTransition(
-    { ...state, status: 'running', startMs, countdownSeconds: null, record },
+    { ...state, status: 'running', tracker, startMs, countdownSeconds: null, record },
     [{ text: 'Go', priority: 'immediate', haptic: 'start' }],
   );
 }

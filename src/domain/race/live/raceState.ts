@@ -2,7 +2,10 @@ import { createSignalState, type SignalState } from '../../recording/signal';
 import type { RecordingEvent } from '../../recording/types';
 import type { Progress } from '../../tracking/interpolation';
 import type { Sample } from '../../tracking/tracker';
-import type { Race, RaceRecord, RaceStatus, StartMode, UpdateMode } from '../types';
+import { EMPTY_PACE_WINDOW, type PaceWindow } from '../forecast/forecast';
+import type { PacingProfile } from '../forecast/pacingProfile';
+import type { PaceSource, Race, RaceRecord, RaceStatus, StartMode, UpdateMode } from '../types';
+import { INITIAL_START_DETECTOR, type StartDetector } from './startDetector';
 
 export const COUNTDOWN_DURATIONS_MS: Partial<Record<StartMode, number>> = {
   countdown5: 5000,
@@ -17,9 +20,14 @@ export type RaceConfig = Pick<Race, 'id' | 'distanceM' | 'boatClass' | 'targetMs
   /** Metres in `distance` mode, seconds in `time` mode. */
   updateEvery: number;
   announceSplits: boolean;
+  paceSource: PaceSource;
+  pacingProfile: PacingProfile;
 };
 
-export type RaceEvent = RecordingEvent | { type: 'start'; nowMs: number };
+export type RaceEvent =
+  | RecordingEvent
+  | { type: 'start'; nowMs: number }
+  | { type: 'profileLoaded'; raceId: string; pacingProfile: PacingProfile };
 
 /** `startMs` is a timeline time, and `progress.t` is relative to it. */
 export type RaceState = SignalState & {
@@ -30,9 +38,11 @@ export type RaceState = SignalState & {
   /** In the future during a countdown; null until a manual or movement start. */
   startMs: number | null;
   countdownSeconds: number | null;
+  startDetector: StartDetector;
   sampleBeforeStart: Sample | null;
   startOdometerM: number | null;
   progress: Progress;
+  paceWindow: PaceWindow;
   pointCount: number;
   accuracySumM: number;
   announcedUpdateCount: number;
@@ -50,9 +60,11 @@ export function createRaceState(config: RaceConfig, nowMs: number, epochMs: numb
     createdEpochMs: epochMs,
     startMs: countdownMs === undefined ? null : nowMs + countdownMs,
     countdownSeconds: null,
+    startDetector: INITIAL_START_DETECTOR,
     sampleBeforeStart: null,
     startOdometerM: null,
     progress: { t: 0, cumDistM: 0 },
+    paceWindow: EMPTY_PACE_WINDOW,
     pointCount: 0,
     accuracySumM: 0,
     announcedUpdateCount: 0,

@@ -3,6 +3,7 @@ import type { Transition } from '../../recording/types';
 import { estimateStartOdometerM } from '../../tracking/interpolation';
 import type { Sample } from '../../tracking/tracker';
 import { createTrackPoint } from '../../tracking/trackPoint';
+import { advancePaceWindow } from '../forecast/forecast';
 import { calculateSplits, interpolateMarkTimesMs } from '../splits';
 import { MARK_INTERVAL_M } from '../types';
 import { calculateTotals, finishRace } from './lifecycle';
@@ -40,6 +41,7 @@ export function recordSample(state: RaceState, sample: Sample): Transition<RaceS
     ...state,
     startOdometerM,
     progress: point,
+    paceWindow: advancePaceWindow(state, point),
     pointCount: state.pointCount + 1,
     accuracySumM: state.accuracySumM + point.accuracyM,
   };

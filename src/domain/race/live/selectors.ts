@@ -1,5 +1,7 @@
 import { selectSpeedMps } from '../../recording/signal';
+import { calculateForecastFinishMs } from '../forecast/forecast';
 import { calculateProjectedFinishMs } from '../projection';
+import type { PaceSource } from '../types';
 import type { RaceState } from './raceState';
 
 export function selectElapsedMs(state: RaceState, nowMs: number): number {
@@ -21,4 +23,14 @@ export function selectProjectedMs(state: RaceState): number | null {
       speedMps: selectSpeedMps(state),
     })
   );
+}
+
+/** The forecast is available exactly when the projection is. */
+export function selectForecastMs(state: RaceState): number | null {
+  if (selectProjectedMs(state) === null) return null;
+  return state.record?.finishedMs ?? calculateForecastFinishMs(state);
+}
+
+export function selectPredictedMs(state: RaceState, paceSource: PaceSource): number | null {
+  return paceSource === 'forecast' ? selectForecastMs(state) : selectProjectedMs(state);
 }

@@ -1,7 +1,12 @@
 import { formatSpokenDistance } from '../../../utils/distance';
 import { formatCount } from '../../../utils/text';
 import { formatSpokenDuration, roundToTenthMs } from '../../../utils/time';
-import type { Split } from '../types';
+import type { PaceSource, Split } from '../types';
+
+const SPOKEN_PACE_SOURCES: Record<PaceSource, string> = {
+  projection: 'projected',
+  forecast: 'forecast',
+};
 
 function formatSpokenDelta(deltaMs: number, resolutionMs: number): string {
   const seconds = (Math.round(Math.abs(deltaMs) / resolutionMs) * resolutionMs) / 1000;
@@ -10,9 +15,13 @@ function formatSpokenDelta(deltaMs: number, resolutionMs: number): string {
 }
 
 /** A prediction is spoken in whole seconds, because its tenths are noise. */
-export function formatSpokenPace(predictedMs: number, targetMs: number | null): string {
+export function formatSpokenPace(
+  predictedMs: number,
+  targetMs: number | null,
+  paceSource: PaceSource,
+): string {
   return targetMs === null
-    ? `projected ${formatSpokenDuration(Math.round(predictedMs / 1000) * 1000)}`
+    ? `${SPOKEN_PACE_SOURCES[paceSource]} ${formatSpokenDuration(Math.round(predictedMs / 1000) * 1000)}`
     : formatSpokenDelta(predictedMs - targetMs, 1000);
 }
 

@@ -3,7 +3,7 @@ import { formatSpokenDuration } from '../../../utils/time';
 import { createTransition } from '../../recording/transition';
 import type { Transition } from '../../recording/types';
 import type { RaceConfig, RaceState } from './raceState';
-import { selectProjectedMs } from './selectors';
+import { selectPredictedMs } from './selectors';
 import { formatSpokenPace, formatSpokenSplit } from './speech';
 
 const FALLBACK_UPDATE_INTERVAL_M = 250;
@@ -38,13 +38,15 @@ export function announceProgress(state: RaceState, elapsedMs: number): Transitio
   if (!isUpdateDue && !isSplitDue) return createTransition(state);
 
   const split = isSplitDue ? record.splits.at(-1) : undefined;
-  const predictedMs = isUpdateDue ? selectProjectedMs(state) : null;
+  const predictedMs = isUpdateDue ? selectPredictedMs(state, config.paceSource) : null;
   const phrases = [
     split
       ? formatSpokenSplit(split)
       : formatUpdateThreshold(state, updateCount * interval, predictedMs !== null),
   ];
-  if (predictedMs !== null) phrases.push(formatSpokenPace(predictedMs, config.targetMs));
+  if (predictedMs !== null) {
+    phrases.push(formatSpokenPace(predictedMs, config.targetMs, config.paceSource));
+  }
 
   return createTransition(
     { ...state, announcedUpdateCount: updateCount, announcedSplitCount: record.splits.length },
