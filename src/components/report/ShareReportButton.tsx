@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useStores';
-import { showErrorToast } from '../../stores/toasts';
+import { checkSharingAvailable } from '../../stores/data/exportFile';
 import { Button } from '../ui/Button';
 
 /** Disabled while `filePath` is null. */
@@ -10,8 +10,9 @@ export function ShareReportButton({ filePath }: { filePath: string | null }): Re
   const { documents } = useServices();
 
   async function sharePdf(pdfPath: string): Promise<void> {
-    if (await documents.isSharingAvailable()) await documents.shareFile(pdfPath, 'application/pdf');
-    else showErrorToast("Sharing isn't available on this phone.");
+    if (await checkSharingAvailable(documents)) {
+      await documents.shareFile(pdfPath, 'application/pdf');
+    }
   }
 
   const share = useAction(sharePdf, { errorMessage: "Couldn't share the report. Try again." });

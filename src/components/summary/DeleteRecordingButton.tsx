@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Report } from '../../domain/report/types';
 import { useStorageAction } from '../../hooks/useAction';
@@ -6,8 +6,7 @@ import { useServices } from '../../hooks/useStores';
 import type { Storage } from '../../services/storage/Storage';
 import { showSuccessToast } from '../../stores/toasts';
 import type { StoredRecord, WriteQueue } from '../../stores/writeQueue';
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
+import { DeleteButton } from '../DeleteButton';
 
 const SUCCESS_MESSAGES = { race: 'Race deleted', workout: 'Workout deleted' };
 
@@ -28,7 +27,6 @@ export function DeleteRecordingButton({
   onDeleted,
 }: DeleteRecordingButtonProps): ReactNode {
   const { documents } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteWithReportFiles(storage: Storage): Promise<void> {
     // A pending write would insert the recording again.
@@ -46,31 +44,11 @@ export function DeleteRecordingButton({
     },
   });
 
-  function handleConfirm(): void {
-    setIsConfirming(false);
-    deletion.runAction();
-  }
-
   return (
-    <>
-      <Button
-        label={`Delete ${noun}`}
-        icon="trash-outline"
-        variant="destructive"
-        size="small"
-        isBusy={deletion.isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <Dialog
-          icon="trash-outline"
-          accent="red"
-          title={`Delete this ${noun}?`}
-          message="Its results, its GPS track and any reports that include it will be removed from this phone. This can't be undone."
-          actions={[{ label: 'Delete', variant: 'destructive', onPress: handleConfirm }]}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      noun={noun}
+      message="Its results, its GPS track and any reports that include it will be removed from this phone. This can't be undone."
+      deletion={deletion}
+    />
   );
 }

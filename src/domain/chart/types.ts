@@ -8,7 +8,7 @@ export type Axis = { min: number; max: number; ticks: AxisTick[] };
 /** `points` are ordered by `x`. */
 export type ChartSeries = { label: string; points: ChartPoint[] };
 
-export type ChartBand = { fromX: number; toX: number };
+type ChartBand = { fromX: number; toX: number };
 
 /** What a chart shows, in data units. The screen and the PDF draw the same value. */
 export type Chart = {
