@@ -1,4 +1,4 @@
-import { group, least, sum } from 'd3-array';
+import { descending, greatest, group, least, sum } from 'd3-array';
 
 import type { StoredProfile } from '../../src/domain/profile/types';
 import { getResultMs } from '../../src/domain/race/result';
@@ -26,9 +26,7 @@ const EMPTY_TABLES = {
 };
 
 function compareNewestFirst(left: PageKey, right: PageKey) {
-  return (
-    right.startedAt - left.startedAt || Number(right.id > left.id) - Number(right.id < left.id)
-  );
+  return right.startedAt - left.startedAt || descending(left.id, right.id);
 }
 
 function selectPage<Row extends PageKey>(rows: Row[], { before, limit }: PageQuery = {}) {
@@ -58,12 +56,14 @@ function findBestRace(newestFirstRaces: RaceRecord[]) {
   return least([...newestFirstRaces].reverse(), getResultMs) ?? null;
 }
 
+/** Unlike SQL storage, it does not delay a single operation until an open transaction ends. */
 export class InMemoryStorage implements Storage {
   /** While set, the corresponding operations reject with this error. */
   openError: Error | null = null;
   writeError: Error | null = null;
 
   private tables = EMPTY_TABLES;
+  private previousTransaction: Promise<unknown> = Promise.resolve();
 
   profile: Storage['profile'] = {
     getProfile: async () => this.tables.profile,
@@ -72,12 +72,12 @@ export class InMemoryStorage implements Storage {
 
   races: Storage['races'] = {
     saveRace: async (race) => this.writeTables({ races: upsertRow(this.tables.races, race) }),
-    updateRace: async (raceId, changes) =>
-      this.writeTables({
-        races: this.tables.races.map((race) =>
-          race.id === raceId ? { ...race, ...changes } : race,
-        ),
-      }),
+    updateRace: async (raceId, changes) => {
+      const race = findRow(this.tables.races, raceId);
+      if (!race) return;
+      const { notes = race.notes, officialMs = race.officialMs } = changes;
+      this.writeTables({ races: upsertRow(this.tables.races, { ...race, notes, officialMs }) });
+    },
     getRace: async (raceId) => findRow(this.tables.races, raceId),
     getBestRace: async ({ distanceM, boatClass }) =>
       findBestRace(this.selectRaces({ distanceM, boatClass, status: 'finished' })),
@@ -97,16 +97,18 @@ export class InMemoryStorage implements Storage {
   };
 
   workouts: Storage['workouts'] = {
-    replaceBuiltInWorkouts: async (workouts) =>
-      this.writeTables({ workouts: [...workouts, ...this.selectWorkouts(false)] }),
+    replaceBuiltInWorkouts: async (workouts) => {
+      if (JSON.stringify(workouts) === JSON.stringify(this.selectWorkouts(true))) return;
+      this.writeTables({ workouts: [...workouts, ...this.selectWorkouts(false)] });
+    },
     saveWorkout: async (workout) => {
       this.assertNotBuiltIn(workout.id);
-      this.writeTables({ workouts: upsertRow(this.tables.workouts, workout) });
+      this.writeTables({ workouts: upsertRow(this.tables.workouts, { ...workout, builtIn: false }) });
     },
     getWorkout: async (workoutId) => findRow(this.tables.workouts, workoutId),
     listWorkouts: async () => [
       ...this.selectWorkouts(true),
-      ...this.selectWorkouts(false).sort((left, right) => right.createdAt - left.createdAt),
+      ...this.selectWorkouts(false).sort((left, right) => right.createdAt - left.createdAt || descending(left.id, right.id)),
     ],
     deleteWorkout: async (workoutId) => {
       this.assertNotBuiltIn(workoutId);
@@ -126,7 +128,8 @@ export class InMemoryStorage implements Storage {
   tracks: Storage['tracks'] = {
     appendPoints: async (recordingId, points) => {
       const storedPoints = this.tables.tracks[recordingId] ?? [];
-      const newPoints = points.filter((point) => !storedPoints.some(({ t }) => t === point.t));
+      const storedTimesMs = new Set(storedPoints.map((point) => point.t));
+      const newPoints = points.filter(({ t }) => !storedTimesMs.has(t) && storedTimesMs.add(t));
       this.writeTables({
         tracks: { ...this.tables.tracks, [recordingId]: storedPoints.concat(newPoints) },
       });
@@ -167,7 +170,7 @@ export class InMemoryStorage implements Storage {
 
   async recoverInterruptedRecordings() {
     const getLastPoint = (recordingId: string) =>
-      this.tables.tracks[recordingId]?.at(-1) ?? { t: 0, cumDistM: 0 };
+      greatest(this.tables.tracks[recordingId] ?? [], (point) => point.t) ?? { t: 0, cumDistM: 0 };
     const abortRace = (race: RaceRecord): RaceRecord => ({
       ...race,
       status: 'aborted',
@@ -180,9 +183,9 @@ export class InMemoryStorage implements Storage {
       totalMs: Math.max(session.totalMs, getLastPoint(session.id).t),
       totalDistM: Math.max(session.totalDistM, getLastPoint(session.id).cumDistM),
     });
+    this.selectRaces({ status: 'armed' }).forEach((race) => this.deleteRecording(race.id));
     this.writeTables({
       races: this.tables.races
-        .filter((race) => race.status !== 'armed')
         .map((race) => (race.status === 'running' ? abortRace(race) : race)),
       sessions: this.tables.sessions.map((session) =>
         ['running', 'paused'].includes(session.status) ? abandonSession(session) : session,

@@ -14,9 +14,13 @@ import {
 import { createTrackRepository } from './trackRepository';
 import { createWorkoutRepository } from './workoutRepository';
 
+// Without a limit, the WAL keeps the size of its largest transaction, such as a restore.
+const WAL_SIZE_LIMIT_BYTES = 4 * 1024 * 1024;
+
 // These pragmas are off by default and have no effect inside a transaction.
 const CONFIGURE_CONNECTION = `
   PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = ${WAL_SIZE_LIMIT_BYTES};
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;`;
 
@@ -47,13 +51,32 @@ const SELECT_TOTAL_DISTANCE = `
   SELECT (SELECT TOTAL(coveredM) FROM races WHERE startedAt >= ?)
     + (SELECT TOTAL(totalDistM) FROM sessions WHERE startedAt >= ?) AS distanceM`;
 
+// Cascading and overwriting would copy the whole database into the WAL, and fail on a full disk.
+const CONFIGURE_BULK_DELETE = `
+  PRAGMA foreign_keys = OFF;
+  PRAGMA secure_delete = OFF;`;
+
 const DELETE_USER_DATA = `
   DELETE FROM profile;
+  DELETE FROM splits;
   DELETE FROM races;
   DELETE FROM sessions;
+  DELETE FROM track_points;
   DELETE FROM tracks;
   DELETE FROM reports;
+  DELETE FROM export_files;
   DELETE FROM workouts WHERE NOT builtIn;`;
+
+async function eraseUserData(database: SqlDatabase): Promise<void> {
+  try {
+    await database.execAsync(CONFIGURE_BULK_DELETE);
+    await database.withTransactionAsync(() => database.execAsync(DELETE_USER_DATA));
+  } finally {
+    await database.execAsync(CONFIGURE_CONNECTION);
+  }
+  // Deleted rows remain readable until the file is rebuilt and the WAL is truncated.
+  await database.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
+}
 
 function createRepositories(connection: SqlConnection): Repositories {
   return {
@@ -79,8 +102,10 @@ export function createSqlStorage(connectDatabase: () => Promise<SqlDatabase>): S
 
     openDatabase: () =>
       connection.runQuery(async (database) => {
-        await database.execAsync(CONFIGURE_CONNECTION);
+        // Migrating first leaves a newer database untouched, and lets a migration rebuild a table
+        // without cascading deletes.
         await migrateDatabase(database);
+        await database.execAsync(CONFIGURE_CONNECTION);
       }),
 
     runTransaction: (task) =>
@@ -100,12 +125,6 @@ export function createSqlStorage(connectDatabase: () => Promise<SqlDatabase>): S
         return row?.distanceM ?? 0;
       }),
 
-    async eraseUserData() {
-      await connection.runTransaction((database) => database.execAsync(DELETE_USER_DATA));
-      // Deleted rows remain readable in the WAL until it is truncated.
-      await connection.runQuery((database) =>
-        database.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
-      );
-    },
+    eraseUserData: () => connection.runQuery(eraseUserData),
   };
 }

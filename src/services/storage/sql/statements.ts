@@ -21,9 +21,13 @@ export async function insertNewRows<Column extends string>(
 ): Promise<void> {
   for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_INSERT) {
     const batch = rows.slice(startIndex, startIndex + ROWS_PER_INSERT);
+    const parameters: SqlValue[] = [];
+    for (const row of batch) {
+      for (const column of columns) parameters.push(row[column]);
+    }
     await database.runAsync(
       `${buildInsert(table, columns, batch.length)} ON CONFLICT DO NOTHING`,
-      batch.flatMap((row) => columns.map((column) => row[column])),
+      parameters,
     );
   }
 }

@@ -27,7 +27,7 @@ export function createTrackRepository({
     appendPoints: (recordingId, points) =>
       runTransaction(async (database) => {
         const trackId = await getOrCreateTrackId(database, recordingId);
-        const rows = points.map((point) => ({ ...point, trackId }));
+        const rows = points.map((point) => ({ trackId, ...point }));
         await insertNewRows(database, 'track_points', ['trackId', ...POINT_COLUMNS], rows);
       }),
 
