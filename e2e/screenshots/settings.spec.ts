@@ -77,7 +77,8 @@ test('backup failure and progress', async ({ app, page }) => {
   await app.loadSampleSeason();
   await app.openTab('Settings');
   await page.evaluate(() => {
-    simulator.stores.services.storage.tracks.listPoints = () => Promise.reject(new Error('SQLITE_IOERR'));
+    simulator.stores.services.storage.tracks.listPoints = () =>
+      Promise.reject(new Error('SQLITE_IOERR'));
   });
   await app.pressButton('Back up');
   await app.waitForText('Try again');

@@ -11,7 +11,11 @@ export async function readSharedFile(app: AppDriver, buttonName: string) {
   return readFile(await download.path(), 'utf8');
 }
 
-export async function chooseBackupFile(app: AppDriver, text: string, name = 'Splitwater-backup.jsonl') {
+export async function chooseBackupFile(
+  app: AppDriver,
+  text: string,
+  name = 'Splitwater-backup.jsonl',
+) {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.pressButton(/^Choose (another )?file$/),

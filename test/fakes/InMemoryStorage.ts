@@ -103,12 +103,16 @@ export class InMemoryStorage implements Storage {
     },
     saveWorkout: async (workout) => {
       this.assertNotBuiltIn(workout.id);
-      this.writeTables({ workouts: upsertRow(this.tables.workouts, { ...workout, builtIn: false }) });
+      this.writeTables({
+        workouts: upsertRow(this.tables.workouts, { ...workout, builtIn: false }),
+      });
     },
     getWorkout: async (workoutId) => findRow(this.tables.workouts, workoutId),
     listWorkouts: async () => [
       ...this.selectWorkouts(true),
-      ...this.selectWorkouts(false).sort((left, right) => right.createdAt - left.createdAt || descending(left.id, right.id)),
+      ...this.selectWorkouts(false).sort(
+        (left, right) => right.createdAt - left.createdAt || descending(left.id, right.id),
+      ),
     ],
     deleteWorkout: async (workoutId) => {
       this.assertNotBuiltIn(workoutId);
@@ -185,8 +189,7 @@ export class InMemoryStorage implements Storage {
     });
     this.selectRaces({ status: 'armed' }).forEach((race) => this.deleteRecording(race.id));
     this.writeTables({
-      races: this.tables.races
-        .map((race) => (race.status === 'running' ? abortRace(race) : race)),
+      races: this.tables.races.map((race) => (race.status === 'running' ? abortRace(race) : race)),
       sessions: this.tables.sessions.map((session) =>
         ['running', 'paused'].includes(session.status) ? abandonSession(session) : session,
       ),

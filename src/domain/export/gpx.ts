@@ -17,6 +17,10 @@ function removeForbiddenCharacters(text: string): string {
   return text.replace(FORBIDDEN_XML_CHARACTERS, '');
 }
 
+function formatUtcTime(epochMs: number): string {
+  return new Date(epochMs).toISOString().replace('.000Z', 'Z');
+}
+
 function isRace(recording: Recording): recording is Race {
   return 'distanceM' in recording;
 }
@@ -34,7 +38,7 @@ function createPointElement(point: TrackPoint, startedAt: number): object {
     // `toFixed` avoids exponent notation, which xsd:decimal forbids.
     '@_lat': point.lat.toFixed(COORDINATE_DECIMAL_COUNT),
     '@_lon': point.lon.toFixed(COORDINATE_DECIMAL_COUNT),
-    time: new Date(startedAt + point.t + point.pausedMs).toISOString(),
+    time: formatUtcTime(startedAt + point.t + point.pausedMs),
   };
 }
 
@@ -46,7 +50,7 @@ export function buildGpx(recording: Recording, points: readonly TrackPoint[]): s
       '@_version': '1.1',
       '@_creator': 'Splitwater',
       '@_xmlns': GPX_NAMESPACE,
-      metadata: { time: new Date(recording.startedAt).toISOString() },
+      metadata: { time: formatUtcTime(recording.startedAt) },
       trk: {
         ...describeRecording(recording),
         type: recording.boatClass.startsWith('K') ? 'kayaking' : 'canoeing',
