@@ -13,7 +13,7 @@ test('Settings', async ({ app }) => {
   await app.openHome();
   await app.openTab('Settings');
   await app.captureScreenshot('settings');
-  await captureSection(app, 'Voice speed', 'settings-voice');
+  await captureSection(app, 'Voice', 'settings-voice');
   await captureSection(app, 'Your data', 'settings-data');
   await captureSection(app, 'Erase all data', 'settings-end');
   await app.pressButton('Erase all data');

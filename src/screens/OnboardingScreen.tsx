@@ -13,6 +13,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
 import { useAction } from '../hooks/useAction';
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { useStores } from '../hooks/useStores';
 import type { RootScreenProps } from '../navigation/routes';
 import { LARGE_CONTROL_SIZE } from '../theme/layout';
@@ -20,6 +21,7 @@ import { LARGE_CONTROL_SIZE } from '../theme/layout';
 /** Each page is a route, so that the system's back action returns to the previous page. */
 export function OnboardingScreen({ navigation, route }: RootScreenProps<'Onboarding'>): ReactNode {
   const { gps, profile } = useStores();
+  const { isShort } = useCompactLayout();
   const pageIndex = route.params?.pageIndex ?? 0;
   const pageName = PAGE_NAMES[pageIndex] ?? 'welcome';
   const [hasRequestedAccess, setHasRequestedAccess] = useState(false);
@@ -49,11 +51,17 @@ export function OnboardingScreen({ navigation, route }: RootScreenProps<'Onboard
     };
   }
 
+  // On a short screen, the disclaimer precedes the bullets so that it is visible without scrolling.
+  const disclaimer = pageName === 'welcome' && <Disclaimer />;
+
   return (
     <Screen
       header={<PageDots pageName={pageName} />}
       footer={
         <>
+          {pageName === 'welcome' && (
+            <RestoreButton onRestored={() => openPage(PAGE_NAMES.indexOf('location'))} />
+          )}
           <Row>
             {pageIndex > 0 && (
               <IconButton
@@ -65,17 +73,15 @@ export function OnboardingScreen({ navigation, route }: RootScreenProps<'Onboard
             )}
             <Button {...getMainAction()} style={styles.mainAction} />
           </Row>
-          {pageName === 'welcome' && (
-            <RestoreButton onRestored={() => openPage(PAGE_NAMES.indexOf('location'))} />
-          )}
         </>
       }
     >
       <OnboardingPage page={PAGES[pageName]}>
+        {isShort && disclaimer}
         {pageName === 'boat' && <BoatFields />}
         {hasRequestedAccess && <AccessResult />}
       </OnboardingPage>
-      {pageName === 'welcome' && <Disclaimer />}
+      {!isShort && disclaimer}
     </Screen>
   );
 }

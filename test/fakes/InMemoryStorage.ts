@@ -131,12 +131,11 @@ export class InMemoryStorage implements Storage {
 
   tracks: Storage['tracks'] = {
     appendPoints: async (recordingId, points) => {
-      const storedPoints = this.tables.tracks[recordingId] ?? [];
-      const storedTimesMs = new Set(storedPoints.map((point) => point.t));
-      const newPoints = points.filter(({ t }) => !storedTimesMs.has(t) && storedTimesMs.add(t));
-      this.writeTables({
-        tracks: { ...this.tables.tracks, [recordingId]: storedPoints.concat(newPoints) },
-      });
+      const track = new Map(this.tables.tracks[recordingId]?.map((point) => [point.t, point]));
+      for (const point of points) {
+        if (!track.has(point.t)) track.set(point.t, point);
+      }
+      this.writeTables({ tracks: { ...this.tables.tracks, [recordingId]: [...track.values()] } });
     },
     listPoints: async (recordingId) =>
       [...(this.tables.tracks[recordingId] ?? [])].sort((left, right) => left.t - right.t),
@@ -162,14 +161,18 @@ export class InMemoryStorage implements Storage {
     if (this.openError) throw this.openError;
   }
 
-  async runTransaction<Result>(task: (repositories: Repositories) => Promise<Result>) {
-    const snapshot = this.tables;
-    try {
-      return await task(this);
-    } catch (error) {
-      this.tables = snapshot;
-      throw error;
-    }
+  runTransaction<Result>(task: (repositories: Repositories) => Promise<Result>) {
+    const result = this.previousTransaction.then(async () => {
+      const snapshot = this.tables;
+      try {
+        return await task(this);
+      } catch (error) {
+        this.tables = snapshot;
+        throw error;
+      }
+    });
+    this.previousTransaction = Promise.allSettled([result]);
+    return result;
   }
 
   async recoverInterruptedRecordings() {

@@ -17,7 +17,7 @@ function describeGrantedAccess(access: LocationAccess): ListRowProps {
         icon: 'location-outline',
         accent: 'green',
         title: 'Always allowed',
-        description: 'Tracking continues with the screen locked.',
+        description: 'Tracks with the screen locked',
       }
     : {
         icon: 'location-outline',

@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { MAX_VOICE_RATE, MIN_VOICE_RATE } from '../../domain/profile/types';
 import { useProfile } from '../../hooks/useProfile';
 import { SPACING } from '../../theme/layout';
 import { Card } from '../ui/Card';
-import { Field } from '../ui/Field';
 import { ListGroup } from '../ui/ListGroup';
 import { SectionLabel } from '../ui/SectionLabel';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { createOptions } from '../ui/selection';
+import { SelectRow } from '../ui/SelectRow';
 import { SwitchRow } from '../ui/SwitchRow';
 import { UpdateIntervalFields } from '../voice/UpdateIntervalFields';
 import { VoiceCheckRow } from '../voice/VoiceCheckRow';
 
-const RATE_OPTIONS = createOptions(
-  [MIN_VOICE_RATE, 0.75, 1, 1.25, MAX_VOICE_RATE],
-  (rate) => `${rate}×`,
-);
+const RATE_OPTIONS = [
+  { value: MIN_VOICE_RATE, label: '0.5×', description: 'Slowest' },
+  { value: 0.75, label: '0.75×', description: 'Slow' },
+  { value: 1, label: '1×', description: 'Normal' },
+  { value: 1.25, label: '1.25×', description: 'Fast' },
+  { value: MAX_VOICE_RATE, label: '1.5×', description: 'Fastest' },
+];
 
 export function VoiceSection(): ReactNode {
   const { voiceEnabled, voiceRate, announceSplits, updateProfile } = useProfile();
@@ -45,29 +45,26 @@ export function VoiceSection(): ReactNode {
               isOn={announceSplits}
               onChange={(isOn) => updateProfile({ announceSplits: isOn })}
             />
-            <VoiceCheckRow title="Play a sample" />
-          </>
-        )}
-      </ListGroup>
-      {voiceEnabled && (
-        <Card style={styles.card}>
-          <Field label="Voice speed">
-            <SegmentedControl
+            <SelectRow
+              icon="play-forward-outline"
+              accent="sky"
               label="Voice speed"
               options={RATE_OPTIONS}
               value={voiceRate}
               onChange={(rate) => updateProfile({ voiceRate: rate })}
             />
-          </Field>
-          <Field label="Race updates">
-            <View style={styles.intervalFields}>
-              <UpdateIntervalFields parentPadding={SPACING.cardPadding} />
-            </View>
-          </Field>
-        </Card>
+            <VoiceCheckRow title="Play a sample" />
+          </>
+        )}
+      </ListGroup>
+      {voiceEnabled && (
+        <>
+          <SectionLabel>Race updates</SectionLabel>
+          <Card>
+            <UpdateIntervalFields parentPadding={SPACING.cardPadding} />
+          </Card>
+        </>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: 16 }, intervalFields: { gap: 10 } });

@@ -26,14 +26,10 @@ function parseJson({ text }: Line): unknown {
   }
 }
 
-function createSyntaxError({ isUnterminated, lineNumber }: Line): InvalidBackupError {
-  return new InvalidBackupError(isUnterminated ? 'truncated' : 'corrupt', lineNumber);
-}
-
 function parseHeader(line: Line): BackupHeader {
   const json = parseJson(line);
   if (json === undefined && line.text?.includes(`"${BACKUP_FORMAT}"`)) {
-    throw createSyntaxError(line);
+    throw new InvalidBackupError(line.text.includes('}') ? 'corrupt' : 'truncated');
   }
   const signature = signatureSchema.safeParse(json).data;
   if (!signature) throw new InvalidBackupError('notBackup');
@@ -46,7 +42,7 @@ function parseHeader(line: Line): BackupHeader {
 
 function parseEntry(line: Line): BackupEntry {
   const json = parseJson(line);
-  if (json === undefined) throw createSyntaxError(line);
+  if (json === undefined && line.isUnterminated) throw new InvalidBackupError('truncated');
   const entry = entrySchema.safeParse(json).data;
   if (!entry) throw new InvalidBackupError('corrupt', line.lineNumber);
   return entry;

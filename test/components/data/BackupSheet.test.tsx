@@ -97,6 +97,16 @@ it('records no backup when sharing fails', async () => {
   expect(screen.getByText(NO_BACKUP_TEXT)).toBeOnTheScreen();
 });
 
+it('writes no backup when sharing is unavailable', async () => {
+  const { documents } = await openSettings({ races });
+  documents.canShare = false;
+
+  await pressButton('Back up');
+
+  expect(screen.getByText("Sharing isn't available on this phone.")).toBeOnTheScreen();
+  expect(documents.files.size).toBe(0);
+});
+
 describe('when writing fails', () => {
   async function startFailingBackup() {
     const services = await openSettings({ races });
@@ -104,6 +114,7 @@ describe('when writing fails', () => {
       .spyOn(services.storage.tracks, 'listPoints')
       .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
     await pressButton('Back up');
+    await advanceTime(1);
     return services;
   }
 

@@ -97,7 +97,8 @@ describe('voice', () => {
   it('plays the sample at the selected speed', async () => {
     const { voice } = await openSettings();
 
-    await selectOption('1.25×', 'Voice speed');
+    await pressButton('Voice speed, 1×');
+    await selectOption('1.25×');
     await pressButton('Play a sample');
 
     expect(voice).toMatchObject({

@@ -149,6 +149,7 @@ it('rejects a backup saved as Latin-1 at the first line that is not UTF-8', asyn
 });
 
 it.each<[string, string | RegExp, string, number]>([
+  ['entries joined into one line', /\n/g, ' ', 1],
   ['a createdAt outside the date range', /"createdAt":\d+/, '"createdAt":9e15', 1],
   ['a voiceRate of 0', '"voiceRate":1', '"voiceRate":0', 2],
   ['an update interval of 0', '"distance":250', '"distance":0', 2],
