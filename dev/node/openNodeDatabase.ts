@@ -25,7 +25,7 @@ export function openNodeDatabase(filePath = ':memory:'): SqlDatabase {
       database.exec('BEGIN');
       try {
         await task();
-        database.exec('COMMIT');
+        await runWithPlainErrors(() => database.exec('COMMIT'));
       } catch (error) {
         if (database.inTransaction) database.exec('ROLLBACK');
         throw error;

@@ -68,6 +68,19 @@ it('shows the live speed in the selected units', async () => {
   expect(screen.getByLabelText(/\/500 m: 2:05\.0/)).toBeOnTheScreen();
 });
 
+it('prints the changed name and units in the next PDF', async () => {
+  await openSettings({ races: [createRaceFixture()] });
+
+  await enterText('Athlete name', 'Zsófia');
+  await pressButton('Units, km/h');
+  await selectOption('m/s');
+  await openTab('Home');
+  await pressButton(/4:10\.0/);
+  await pressButton('Export PDF');
+
+  expect(screen.getByTestId('pdf-view')).toHaveTextContent(/Zsófia.*m\/s/);
+});
+
 it('records the next race in the selected boat class', async () => {
   const services = await openSettings();
 
