@@ -39,8 +39,6 @@ export async function pickFile(): Promise<PickedFile | null> {
     sizeBytes: pickedFile.size,
 
     async readBytes(offset, byteCount) {
-      // File handles are synchronous: without this yield, a read loop would block rendering.
-      await new Promise((resolve) => setTimeout(resolve));
       cachedFile ??= cacheFile(pickedFile);
       return readRange(await cachedFile, offset, byteCount);
     },

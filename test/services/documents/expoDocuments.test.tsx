@@ -37,8 +37,7 @@ async function pickFileWithContent(content: string) {
 }
 
 async function readText(file: PickedFile, offset: number, byteCount: number) {
-  const [bytes] = await Promise.all([file.readBytes(offset, byteCount), jest.runAllTimersAsync()]);
-  return new TextDecoder().decode(bytes);
+  return new TextDecoder().decode(await file.readBytes(offset, byteCount));
 }
 
 beforeEach(async () => {
