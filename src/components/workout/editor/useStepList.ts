@@ -17,7 +17,7 @@ import { MAX_STEP_COUNT } from '../../../domain/workout/schema';
 import type { StepType, WorkoutStep } from '../../../domain/workout/types';
 
 /** Every expansion is a new object, so expanding the open card scrolls to it again. */
-export type Expansion = { stepIndex: number } | null;
+type Expansion = { stepIndex: number } | null;
 
 export type StepList = {
   /** One entry per step. `id` is stable across moves. */
