@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
 import {
+  selectCurrentStep,
   selectRemainingFraction,
   selectRemainingValue,
 } from '../../../domain/workout/live/selectors';
-import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
-import type { StepMode, WorkoutStep } from '../../../domain/workout/types';
+import type { WorkoutState } from '../../../domain/workout/live/workoutState';
+import type { WorkoutStep } from '../../../domain/workout/types';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useWorkoutState } from '../../../hooks/useWorkoutState';
 import type { Accent } from '../../../theme/colors';
@@ -22,6 +24,12 @@ const MIN_RING_SIZE = 120;
 const LARGE_RING_SIZE = 220;
 
 type Phase = { label: string; accent: Accent };
+type TimerProps = Pick<ViewProps, 'style' | 'children'> & { phaseLabel: string; unit: string };
+
+function formatRemainingValue(workout: WorkoutState, nowMs: number): string {
+  const value = Math.ceil(selectRemainingValue(workout, nowMs));
+  return selectCurrentStep(workout)?.mode === 'time' ? formatClockTime(value * 1000) : `${value}`;
+}
 
 function usePhase({ type }: WorkoutStep): Phase {
   const isPaused = useWorkoutState((workout) => workout.status === 'paused');
@@ -38,19 +46,20 @@ export function StepRing({ step }: { step: WorkoutStep }): ReactNode {
   const size = Math.floor(Math.min(width, height));
   const hasRing = size >= MIN_RING_SIZE;
   const variant = size >= LARGE_RING_SIZE ? 'subheading' : 'badge';
+  const unit = step.mode === 'time' ? 'left' : 'metres left';
   return (
     <View onLayout={onLayout} style={[styles.centered, styles.frame]}>
       <View style={[styles.centered, styles.ring, { width: hasRing ? size : width, height: size }]}>
         {hasRing && <RemainingRing size={size} accent={accent} />}
-        <View accessible role="timer" style={[styles.content, hasRing && styles.ringContent]}>
+        <Timer phaseLabel={label} unit={unit} style={hasRing && styles.ringContent}>
           <AppText variant={variant} tone={accent} maxFontSizeMultiplier={1} style={styles.phase}>
             {label}
           </AppText>
-          <RemainingNumber mode={step.mode} />
+          <RemainingNumber />
           <AppText variant={variant} maxFontSizeMultiplier={1}>
-            {step.mode === 'time' ? 'time left' : 'metres left'}
+            {unit}
           </AppText>
-        </View>
+        </Timer>
       </View>
     </View>
   );
@@ -63,11 +72,18 @@ function RemainingRing({ size, accent }: { size: number; accent: Accent }): Reac
   return <ProgressRing size={size} accent={accent} filledFraction={filledFraction} />;
 }
 
-function RemainingNumber({ mode }: { mode: StepMode }): ReactNode {
-  const value = useWorkoutState((workout, nowMs) =>
-    Math.ceil(selectRemainingValue(workout, nowMs)),
+/** Updates its accessibility label on a tick without re-rendering `children`. */
+function Timer({ phaseLabel, unit, style, children }: TimerProps): ReactNode {
+  const label = `${phaseLabel}: ${useWorkoutState(formatRemainingValue)} ${unit}`;
+  return (
+    <View accessible role="timer" aria-label={label} style={[styles.content, style]}>
+      {children}
+    </View>
   );
-  return <FittedNumber text={mode === 'time' ? formatClockTime(value * 1000) : String(value)} />;
+}
+
+function RemainingNumber(): ReactNode {
+  return <FittedNumber text={useWorkoutState(formatRemainingValue)} />;
 }
 
 const styles = StyleSheet.create({

@@ -43,7 +43,7 @@ function Totals(): ReactNode {
   );
   return (
     <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.15} isTabular>
-      {formatClockTime(seconds * 1000)} elapsed · {distance}
+      {`${formatClockTime(seconds * 1000)} elapsed · ${distance}`}
     </AppText>
   );
 }
