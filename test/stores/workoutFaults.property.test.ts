@@ -47,6 +47,7 @@ const scenarios: fc.Arbitrary<Scenario> = fc.record({
 
 /** Runs the workout with suspended timers, as on a locked Android phone. */
 async function runWorkout({ deliveries, deliveryCount, latencyMs, commands }: Scenario) {
+  jest.clearAllTimers();
   const services = createFakeServices();
   const { storage, voice, location } = services;
   services.clock = { ...systemClock, scheduleTimeout: () => () => {} };
@@ -69,7 +70,6 @@ async function runWorkout({ deliveries, deliveryCount, latencyMs, commands }: Sc
     if (command) workout[command]();
   }
   await jest.advanceTimersByTimeAsync(0);
-  jest.clearAllTimers();
   storage.writeError = null;
 
   const points = enqueueWrite.mock.calls.flatMap(([, newPoints]) => newPoints);

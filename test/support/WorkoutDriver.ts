@@ -12,13 +12,13 @@ import type { WorkoutStep } from '../../src/domain/workout/types';
 import { createFix } from '../fixtures/fixes';
 import { createWorkoutFixture } from '../fixtures/workouts';
 
-const TICK_INTERVAL_MS = 250;
-
-type GpsTiming = {
+type EventTiming = {
   /** Fixes are stamped this long after each whole second. */
   fixOffsetMs?: number;
   /** The time from a fix's timestamp to its delivery. */
   latencyMs?: number;
+  /** Must divide one second and the other two values. */
+  tickIntervalMs?: number;
 };
 
 /** Applies ticks and one fix a second to `advanceWorkout`. The first step begins at time 0. */
@@ -34,7 +34,7 @@ export class WorkoutDriver {
 
   constructor(
     steps: WorkoutStep[],
-    private readonly timing: GpsTiming = {},
+    private readonly timing: EventTiming = {},
   ) {
     const workout = createWorkoutFixture({ steps });
     const config = createWorkoutConfig(workout, { id: 'session-1', boatClass: 'K1' });
@@ -67,11 +67,11 @@ export class WorkoutDriver {
   }
 
   moveBoat(seconds: number, speedMps = 4) {
-    const { fixOffsetMs = 0, latencyMs = 0 } = this.timing;
+    const { fixOffsetMs = 0, latencyMs = 0, tickIntervalMs = 250 } = this.timing;
     const endMs = this.nowMs + seconds * 1000;
     while (this.nowMs < endMs) {
-      this.nowMs += TICK_INTERVAL_MS;
-      this.alongM += (speedMps * TICK_INTERVAL_MS) / 1000;
+      this.nowMs += tickIntervalMs;
+      this.alongM += (speedMps * tickIntervalMs) / 1000;
       if (this.hasSignal && (this.nowMs - fixOffsetMs) % 1000 === 0) {
         this.undeliveredFixes.push(createFix(this.nowMs / 1000, this.alongM, { speedMps }));
       }
@@ -84,7 +84,7 @@ export class WorkoutDriver {
 }
 
 /** Returns at time 0, with the boat moving at 4 m/s and no announcements recorded. */
-export function startWorkoutDriver(steps: WorkoutStep[], timing?: GpsTiming) {
+export function startWorkoutDriver(steps: WorkoutStep[], timing?: EventTiming) {
   const driver = new WorkoutDriver(steps, timing);
   driver.moveBoat(START_COUNTDOWN_MS / 1000);
   driver.announcements = [];

@@ -5,7 +5,7 @@ import { WorkoutDriver } from '../../../support/WorkoutDriver';
 const MAX_DURATION_MS = 4 * 3_600_000;
 
 it.each(loadBuiltInWorkouts())('completes $name with one cue per step change', ({ steps }) => {
-  const driver = new WorkoutDriver(steps, { fixOffsetMs: 250, latencyMs: 500 });
+  const driver = new WorkoutDriver(steps, { tickIntervalMs: 1000, latencyMs: 1000 });
 
   while (isWorkoutActive(driver.state) && driver.nowMs < MAX_DURATION_MS) driver.moveBoat(60);
 
