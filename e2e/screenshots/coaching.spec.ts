@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { Simulator } from '../../dev/simulator/createSimulator';
 import { createWorkoutFixture } from '../../test/fixtures/workouts';
 import { createRest, createTimedEffort, repeatSteps } from '../../test/fixtures/workoutSteps';
@@ -69,6 +71,7 @@ test('live workout with long texts, ended early', async ({ app, page }) => {
   await app.captureScreenshot('workout-live-ended');
   await app.configureSimulator({ timeScale: 1 });
   await app.waitForText('Ended early');
+  await expect(app.getText(/^Couldn't save just now/)).not.toBeInViewport();
   await app.captureScreenshot('workout-summary-unsaved');
   await scrollToEnd(app);
   await app.captureScreenshot('workout-summary-unsaved-end');
@@ -89,7 +92,7 @@ test('workout summary', async ({ app, page }) => {
   await app.captureScreenshot('workout-summary-delete');
   await app.pressButton('Cancel');
   await app.pressButton('Export PDF');
-  await app.waitForText(/^Share/);
+  await page.frameLocator('iframe').getByText('Best to last').waitFor();
   await app.captureScreenshot('workout-summary-report');
 
   await app.pressButton('Back');

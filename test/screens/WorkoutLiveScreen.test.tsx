@@ -164,7 +164,7 @@ describe('controls', () => {
     await holdStopButton();
     await advanceTime(500);
 
-    expect(screen.getByText('Ended early')).toBeOnTheScreen();
+    expect(await screen.findByText('Ended early')).toBeOnTheScreen();
     expect(screen.getByLabelText('Efforts: 1 of 2')).toBeOnTheScreen();
   });
 

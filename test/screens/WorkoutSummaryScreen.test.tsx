@@ -27,6 +27,7 @@ async function completeWorkout(writeError: Error | null = null) {
   const services = await startWorkout({ steps: [createTimedEffort(30)] });
   services.storage.writeError = writeError;
   await advanceTime(30_000);
+  await screen.findByText('Completed');
   return services;
 }
 

@@ -51,7 +51,7 @@ export function StepRing({ step }: { step: WorkoutStep }): ReactNode {
     <View onLayout={onLayout} style={[styles.centered, styles.frame]}>
       <View style={[styles.centered, styles.ring, { width: hasRing ? size : width, height: size }]}>
         {hasRing && <RemainingRing size={size} accent={accent} />}
-        <Timer phaseLabel={label} unit={unit} style={hasRing && styles.ringContent}>
+        <Timer phaseLabel={label} unit={unit} style={hasRing ? styles.ringContent : styles.row}>
           <AppText variant={variant} tone={accent} maxFontSizeMultiplier={1} style={styles.phase}>
             {label}
           </AppText>
@@ -76,7 +76,7 @@ function RemainingRing({ size, accent }: { size: number; accent: Accent }): Reac
 function Timer({ phaseLabel, unit, style, children }: TimerProps): ReactNode {
   const label = `${phaseLabel}: ${useWorkoutState(formatRemainingValue)} ${unit}`;
   return (
-    <View accessible role="timer" aria-label={label} style={[styles.content, style]}>
+    <View accessible role="timer" aria-label={label} style={style}>
       {children}
     </View>
   );
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   // Absolute positioning keeps the ring's size from affecting the measured frame.
   ring: { position: 'absolute' },
-  content: { alignItems: 'center', width: '100%', height: '100%' },
-  ringContent: { width: '76%', height: '62%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, width: '100%', height: '100%' },
+  ringContent: { alignItems: 'center', width: '76%', height: '62%' },
   phase: { textTransform: 'uppercase', letterSpacing: 1 },
 });
