@@ -8,6 +8,7 @@ import {
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useRaceState } from '../../../hooks/useRaceState';
 import { useStores } from '../../../hooks/useStores';
+import { useTheme } from '../../../hooks/useTheme';
 import type { Accent } from '../../../theme/colors';
 import type { IconName } from '../../../theme/icons';
 import { AppText } from '../../ui/AppText';
@@ -46,12 +47,15 @@ const PHASE_CONTENT: Record<StartPhase, PhaseContent> = {
 
 export function MovementStartPanel({ isLocked }: { isLocked: boolean }): ReactNode {
   const { race } = useStores();
+  const { colors } = useTheme();
   const { isShort } = useCompactLayout();
   const phase = useRaceState(({ signal, startDetector }) =>
     signal === 'available' ? startDetector.phase : 'waitingForFix',
   );
   const { accent, icon, title, message } = PHASE_CONTENT[phase];
   const canDetectStart = phase === 'ready' || phase === 'accelerating';
+  // Covers the buoy lines, whose dots would read as punctuation.
+  const messageBackground = { backgroundColor: colors.accents[accent].solid };
   return (
     <>
       <ArmedCard accent={accent} aria-live="polite">
@@ -59,13 +63,19 @@ export function MovementStartPanel({ isLocked }: { isLocked: boolean }): ReactNo
         <AppText
           role="heading"
           variant="title"
+          style={!isShort && styles.largeTitle}
           tone="onSolid"
           align="center"
           maxFontSizeMultiplier={1.15}
         >
           {title}
         </AppText>
-        <AppText tone="onSolid" align="center" maxFontSizeMultiplier={1.15} style={styles.message}>
+        <AppText
+          tone="onSolid"
+          align="center"
+          maxFontSizeMultiplier={1.15}
+          style={[styles.message, messageBackground]}
+        >
           {message}
         </AppText>
       </ArmedCard>
@@ -81,4 +91,7 @@ export function MovementStartPanel({ isLocked }: { isLocked: boolean }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ message: { maxWidth: 260, marginBottom: 12 } });
+const styles = StyleSheet.create({
+  largeTitle: { fontSize: 38, lineHeight: 46 },
+  message: { maxWidth: 260, marginBottom: 12 },
+});

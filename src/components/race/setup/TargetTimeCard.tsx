@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { getResultMs } from '../../../domain/race/result';
 import { parseTargetTime } from '../../../domain/race/timeEntry';
@@ -19,8 +19,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Touchable } from '../../ui/Touchable';
 
-/** A longer target, such as 25:00.0, leaves no room for the "Use best" button beside it. */
-const MAX_INLINE_TEXT_LENGTH = 6;
+/** Beyond these limits, the "Use best" button does not fit beside a target and moves below it. */
+const INLINE_BEST_LIMITS = { minWindowWidth: 385, maxTextLength: 6 };
 
 type TargetTimeCardProps = {
   category: RaceCategory;
@@ -50,6 +50,7 @@ export function TargetTimeCard({
 }: TargetTimeCardProps): ReactNode {
   const { colors, isDark } = useTheme();
   const { isNarrow } = useCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
   const { units } = useProfile();
   const [isFocused, setIsFocused] = useState(false);
   const bestRace = useBestRace(category).data;
@@ -63,7 +64,10 @@ export function TargetTimeCard({
   }
 
   const bestText = bestMs === null ? null : formatRaceTime(bestMs);
-  const isBestInline = !isNarrow && text.length <= MAX_INLINE_TEXT_LENGTH;
+  const isBestInline =
+    text === '' ||
+    (width / fontScale >= INLINE_BEST_LIMITS.minWindowWidth &&
+      text.length <= INLINE_BEST_LIMITS.maxTextLength);
   const bestButton = bestText !== null && bestText !== text && (
     <Touchable onPress={() => onChangeText(bestText)} style={styles.bestButton}>
       <Badge accent="amber" label={`Use best ${bestText}`} />
