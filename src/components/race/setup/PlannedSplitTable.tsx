@@ -18,9 +18,9 @@ export function PlannedSplitTable({ distanceM, splits }: PlannedSplitTableProps)
   const fastestMps = Math.max(...rows.map((row) => row.speedMps));
   return (
     <>
-      <SplitHeaderRow deltaColumns={[]} />
+      <SplitHeaderRow deltaColumns={[]} hasBar />
       {rows.map((row) => (
-        <SplitRow key={row.index} split={row} fastestMps={fastestMps} deltaColumns={[]} />
+        <SplitRow key={row.index} split={row} fastestMps={fastestMps} deltaColumns={[]} hasBar />
       ))}
     </>
   );

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
 
 import {
@@ -63,13 +64,15 @@ describe('forecast during a race', () => {
     'has under half the projection error with GPS noise, hasReportedSpeed %s',
     (hasReportedSpeed) => {
       const markTimesMs = createTypicalMarkTimesMs(500, 140_000);
-      const fixes = simulateRaceTrack(markTimesMs, { random: randomLcg(1), hasReportedSpeed });
+      const random = randomLcg(1);
+      const tracks = range(10).map(() =>
+        simulateRaceTrack(markTimesMs, { random, hasReportedSpeed }),
+      );
 
-      const { samples, finishedMs } = replayTrack(fixes, { distanceM: 500 });
+      const samples = tracks.flatMap((fixes) => replayTrack(fixes, { distanceM: 500 }).samples);
 
-      expect(
-        comparePredictions(calculatePredictionErrors(samples, 500, finishedMs!)).ratio,
-      ).toBeGreaterThan(2);
+      const errors = calculatePredictionErrors(samples, 500, 140_000);
+      expect(comparePredictions(errors).ratio).toBeGreaterThan(2);
     },
   );
 
