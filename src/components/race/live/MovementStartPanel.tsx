@@ -8,13 +8,12 @@ import {
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useRaceState } from '../../../hooks/useRaceState';
 import { useStores } from '../../../hooks/useStores';
-import { useTheme } from '../../../hooks/useTheme';
 import type { Accent } from '../../../theme/colors';
 import type { IconName } from '../../../theme/icons';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { ArmedCard } from './ArmedCard';
+import { ArmedCard, ArmedCardText } from './ArmedCard';
 
 type PhaseContent = { accent: Accent; icon: IconName; title: string; message: string };
 
@@ -47,15 +46,12 @@ const PHASE_CONTENT: Record<StartPhase, PhaseContent> = {
 
 export function MovementStartPanel({ isLocked }: { isLocked: boolean }): ReactNode {
   const { race } = useStores();
-  const { colors } = useTheme();
   const { isShort } = useCompactLayout();
   const phase = useRaceState(({ signal, startDetector }) =>
     signal === 'available' ? startDetector.phase : 'waitingForFix',
   );
   const { accent, icon, title, message } = PHASE_CONTENT[phase];
   const canDetectStart = phase === 'ready' || phase === 'accelerating';
-  // Covers the buoy lines, whose dots would read as punctuation.
-  const messageBackground = { backgroundColor: colors.accents[accent].solid };
   return (
     <>
       <ArmedCard accent={accent} aria-live="polite">
@@ -70,14 +66,9 @@ export function MovementStartPanel({ isLocked }: { isLocked: boolean }): ReactNo
         >
           {title}
         </AppText>
-        <AppText
-          tone="onSolid"
-          align="center"
-          maxFontSizeMultiplier={1.15}
-          style={[styles.message, messageBackground]}
-        >
+        <ArmedCardText accent={accent} maxFontSizeMultiplier={1.15} style={styles.message}>
           {message}
-        </AppText>
+        </ArmedCardText>
       </ArmedCard>
       {!canDetectStart && !isLocked && (
         <Button
