@@ -24,7 +24,7 @@ export function useRaceUpdate(raceId: string, onSuccess: () => void): Action<Rac
   return useStorageAction(
     async (storage, changes: RaceChanges) => {
       // A pending write would overwrite `changes`.
-      await writes.flushWrites();
+      await writes.flushRecord(raceId);
       await storage.races.updateRace(raceId, changes);
     },
     { onSuccess },

@@ -69,6 +69,7 @@ function SummaryContent({ summary }: { summary: SessionSummary | null }): ReactN
       <EffortTable summary={summary} />
       <ExportGpxButton recording={session} />
       <DeleteRecordingButton
+        recordingId={session.id}
         noun="workout"
         writes={writes}
         deleteRecording={(storage) => storage.sessions.deleteSession(session.id)}

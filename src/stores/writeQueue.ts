@@ -15,6 +15,9 @@ export type WriteQueue<Record extends StoredRecord> = StoreApi<{ isFailing: bool
   getPendingRecord(recordId: string): Record | undefined;
   /** Writes everything that is pending, and rejects if that fails. */
   flushWrites(): Promise<void>;
+  /** Flushes only if `recordId` is pending, so that a full disk does not block other records. */
+  flushRecord(recordId: string): Promise<void>;
+  discardRecord(recordId: string): void;
   discardWrites(): void;
 };
 
@@ -83,9 +86,15 @@ export function createWriteQueue<Record extends StoredRecord>(
     void Promise.allSettled([flushWrites()]);
   }
 
+  function discardRecord(recordId: string): void {
+    pendingWrites.delete(recordId);
+    if (pendingWrites.size === 0) store.setState({ isFailing: false });
+  }
+
   return {
     ...store,
     flushWrites,
+    discardRecord,
 
     enqueueWrite(record, points) {
       const write = pendingWrites.get(record.id) ?? { record, points: [] };
@@ -97,9 +106,10 @@ export function createWriteQueue<Record extends StoredRecord>(
 
     getPendingRecord: (recordId) => pendingWrites.get(recordId)?.record,
 
-    discardWrites() {
-      pendingWrites.clear();
-      store.setState({ isFailing: false });
+    async flushRecord(recordId) {
+      if (pendingWrites.has(recordId)) await flushWrites();
     },
+
+    discardWrites: () => [...pendingWrites.keys()].forEach(discardRecord),
   };
 }

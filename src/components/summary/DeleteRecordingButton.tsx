@@ -11,6 +11,7 @@ import { DeleteButton } from '../DeleteButton';
 const SUCCESS_MESSAGES = { race: 'Race deleted', workout: 'Workout deleted' };
 
 type DeleteRecordingButtonProps = {
+  recordingId: string;
   noun: keyof typeof SUCCESS_MESSAGES;
   /** The write queue of the recorder that made the recording. */
   writes: WriteQueue<StoredRecord>;
@@ -21,6 +22,7 @@ type DeleteRecordingButtonProps = {
 
 /** Deletes a race or a workout session and the files of its reports, after a confirmation. */
 export function DeleteRecordingButton({
+  recordingId,
   noun,
   writes,
   deleteRecording,
@@ -30,7 +32,7 @@ export function DeleteRecordingButton({
 
   async function deleteWithReportFiles(storage: Storage): Promise<void> {
     // A pending write would insert the recording again.
-    await writes.flushWrites();
+    writes.discardRecord(recordingId);
     const reports = await deleteRecording(storage);
     // The recording is already deleted, so a file error must not report the deletion as failed.
     void Promise.allSettled(reports.map((report) => documents.deleteFile(report.filePath)));

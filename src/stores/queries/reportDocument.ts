@@ -3,7 +3,7 @@ import type { AppStores } from '../appStores';
 import { loadRaceReport, loadTrendReport } from './raceReports';
 import { loadSessionReport } from './sessionSummary';
 
-/** Builds the report with the current settings, after writing any pending recording. */
+/** Builds the report with the current settings, after writing its recording if that is pending. */
 export async function loadReportDocument(
   stores: AppStores,
   subject: ReportSubject,
@@ -12,12 +12,12 @@ export async function loadReportDocument(
   const settings = stores.profile.getState();
   switch (subject.type) {
     case 'race':
-      await stores.race.writes.flushWrites();
+      await stores.race.writes.flushRecord(subject.raceId);
       return loadRaceReport(storage, subject.raceId, settings);
     case 'trend':
       return loadTrendReport(storage, subject.category, settings);
     case 'session':
-      await stores.workout.writes.flushWrites();
+      await stores.workout.writes.flushRecord(subject.sessionId);
       return loadSessionReport(storage, subject.sessionId, settings);
   }
 }

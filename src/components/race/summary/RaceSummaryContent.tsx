@@ -40,6 +40,7 @@ export function RaceSummaryContent({ race, bestRace }: RaceSummary): ReactNode {
       <NotesCard race={race} />
       <ExportGpxButton recording={race} />
       <DeleteRecordingButton
+        recordingId={race.id}
         noun="race"
         writes={writes}
         deleteRecording={(storage) => storage.races.deleteRace(race.id)}
