@@ -114,6 +114,7 @@ export class InMemoryStorage implements Storage {
         (left, right) => right.createdAt - left.createdAt || descending(left.id, right.id),
       ),
     ],
+    countCustomWorkouts: async () => this.selectWorkouts(false).length,
     deleteWorkout: async (workoutId) => {
       this.assertNotBuiltIn(workoutId);
       this.writeTables({ workouts: removeRow(this.tables.workouts, workoutId) });

@@ -7,8 +7,9 @@ import { advanceTime } from './renderApp';
 export function mockSystemBack() {
   const handlers = new Set<() => unknown>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-    handlers.add(handler);
-    return { remove: () => handlers.delete(handler) };
+    const callback = () => handler({ type: 'hardwareBackPress', timeStamp: 0 });
+    handlers.add(callback);
+    return { remove: () => handlers.delete(callback) };
   });
   return async () => {
     act(() => void [...handlers].reverse().some((handler) => handler()));

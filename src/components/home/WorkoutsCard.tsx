@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { BUILT_IN_WORKOUT_COUNT } from '../../domain/workout/builtInWorkouts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { HomeSummary } from '../../stores/queries/homeSummary';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
-function describeLibrary({ guidedWorkoutCount, customWorkoutCount }: HomeSummary): string {
+function describeLibrary(customWorkoutCount: number): string {
   const customText =
     customWorkoutCount > 0 ? `${customWorkoutCount} of your own` : 'or write your own';
-  return `${guidedWorkoutCount} guided, ${customText}`;
+  return `${BUILT_IN_WORKOUT_COUNT} guided, ${customText}`;
 }
 
-export function WorkoutsCard({ summary }: { summary: HomeSummary | undefined }): ReactNode {
+export function WorkoutsCard({ customWorkoutCount }: { customWorkoutCount: number }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <ListGroup>
@@ -19,7 +19,7 @@ export function WorkoutsCard({ summary }: { summary: HomeSummary | undefined }):
         icon="stopwatch-outline"
         accent="violet"
         title="Workouts"
-        description={summary && describeLibrary(summary)}
+        description={describeLibrary(customWorkoutCount)}
         onPress={() => navigation.navigate('Tabs', { screen: 'Workouts' })}
       />
     </ListGroup>

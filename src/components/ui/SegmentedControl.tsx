@@ -54,6 +54,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     paddingHorizontal: 4,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE + 2, paddingVertical: 4 },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE + 2,
+    paddingVertical: 4,
+  },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: 9, paddingHorizontal: 2 },
 });

@@ -5,7 +5,7 @@ import { calculateImpliedSpeedMps, getReportedSpeedMps, type ValidFix } from './
 import { calculateDistanceM, type Position } from './geometry';
 import type { Fix } from './types';
 
-const SPEED_WINDOW_MS = 5000;
+export const SPEED_WINDOW_MS = 5000;
 const MAX_REST_SPEED_MPS = 0.5;
 /** Without a reported speed, a smaller displacement over `SPEED_WINDOW_MS` means rest. */
 const MAX_REST_DISPLACEMENT_M = 5;

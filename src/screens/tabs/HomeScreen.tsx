@@ -22,7 +22,7 @@ export function HomeScreen(): ReactNode {
       header={<TitleHeader overline={today} title="Ready to race?" accessory={<GpsStatusPill />} />}
     >
       <RaceHero />
-      <WorkoutsCard summary={summaryQuery.data} />
+      <WorkoutsCard customWorkoutCount={summaryQuery.data?.customWorkoutCount ?? 0} />
       <QueryContent query={summaryQuery} subject="your races">
         {(summary) => <RecentActivity summary={summary} />}
       </QueryContent>

@@ -10,6 +10,6 @@ export async function countRecords({
   return {
     race: await races.countRaces(),
     session: await sessions.countSessions(),
-    workout: (await workouts.listWorkouts()).filter((workout) => !workout.builtIn).length,
+    workout: await workouts.countCustomWorkouts(),
   };
 }

@@ -42,6 +42,7 @@ export interface WorkoutRepository {
   getWorkout(workoutId: string): Promise<Workout | null>;
   /** Built-in workouts in their seeded order, then custom workouts, newest first. */
   listWorkouts(): Promise<Workout[]>;
+  countCustomWorkouts(): Promise<number>;
   /** Deletes a custom workout and keeps its sessions. Rejects the id of a built-in workout. */
   deleteWorkout(workoutId: string): Promise<void>;
 }

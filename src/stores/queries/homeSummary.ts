@@ -10,7 +10,6 @@ export type HomeSummary = {
   bestRaces: Race[];
   /** Races and workouts since Monday. */
   weekDistanceM: number;
-  guidedWorkoutCount: number;
   customWorkoutCount: number;
 };
 
@@ -18,13 +17,10 @@ export async function loadHomeSummary(
   storage: Storage,
   todayEpochMs: number,
 ): Promise<HomeSummary> {
-  const workouts = await storage.workouts.listWorkouts();
-  const guidedWorkoutCount = workouts.filter((workout) => workout.builtIn).length;
   return {
     recentRaces: await storage.races.listRaces({ limit: RECENT_RACE_COUNT }),
     bestRaces: await storage.races.listBestRaces(),
     weekDistanceM: await storage.getTotalDistanceM(startOfISOWeek(todayEpochMs).getTime()),
-    guidedWorkoutCount,
-    customWorkoutCount: workouts.length - guidedWorkoutCount,
+    customWorkoutCount: await storage.workouts.countCustomWorkouts(),
   };
 }

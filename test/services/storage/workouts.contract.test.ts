@@ -27,6 +27,13 @@ describeStorageContract((createStorage) => {
     expect(workouts.map(({ id }) => id)).toEqual(['b', 'c', 'a', 'newer', 'older']);
   });
 
+  it('counts only custom workouts', async () => {
+    const storage = await createStorage({ workouts: [createWorkoutFixture()] });
+    await storage.workouts.replaceBuiltInWorkouts([BUILT_IN_WORKOUT]);
+
+    expect(await storage.workouts.countCustomWorkouts()).toBe(1);
+  });
+
   it('replaces the built-in workouts when their content changes', async () => {
     const storage = await createStorage();
     await storage.workouts.replaceBuiltInWorkouts([

@@ -1,4 +1,4 @@
-import { mean } from 'd3-array';
+import { blur } from 'd3-array';
 
 import { formatSpeedWithUnit, SPEED_UNIT_SYMBOLS, type SpeedUnits } from '../../../utils/speed';
 import { formatClockTime } from '../../../utils/time';
@@ -9,20 +9,16 @@ import type { TrackPoint } from '../../tracking/types';
 import type { WorkoutSession } from '../types';
 import { listEfforts } from './efforts';
 
-/** Each speed is averaged with this many points on either side. */
-const SMOOTHING_RADIUS = 2;
+/** `blur` applies three moving averages of this radius, in place. */
+const SMOOTHING_RADIUS = 1;
 
 type SessionChart = { title: string; chart: Chart; describePoint: (point: ChartPoint) => string };
 
 /** Returns smoothed speed by elapsed time, in at most `MAX_DRAWN_POINT_COUNT` points. */
 export function listSpeedPoints(trackPoints: readonly TrackPoint[]): ChartPoint[] {
-  return downsamplePoints(
-    trackPoints.map(({ t, speedMps }, index) => {
-      const startIndex = Math.max(0, index - SMOOTHING_RADIUS);
-      const nearbyPoints = trackPoints.slice(startIndex, index + SMOOTHING_RADIUS + 1);
-      return { x: t, y: mean(nearbyPoints, (point) => point.speedMps) ?? speedMps };
-    }),
-  );
+  const speedsMps = trackPoints.map((point) => point.speedMps);
+  blur(speedsMps, SMOOTHING_RADIUS);
+  return downsamplePoints(trackPoints.map(({ t }, index) => ({ x: t, y: speedsMps[index] ?? 0 })));
 }
 
 /** Returns null if `points` are too few for a line. */

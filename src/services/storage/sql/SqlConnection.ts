@@ -1,3 +1,5 @@
+import { createSerialQueue } from '../../serialQueue';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the repositories use. */
@@ -21,12 +23,10 @@ export interface SqlConnection {
  * transaction, and a second transaction rolls back the first.
  */
 export function createSerializedConnection(getDatabase: () => Promise<SqlDatabase>): SqlConnection {
-  let previousTask: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   function runQuery<Result>(task: SqlTask<Result>): Promise<Result> {
-    const result = previousTask.then(getDatabase).then(task);
-    previousTask = Promise.allSettled([result]);
-    return result;
+    return enqueueTask(() => getDatabase().then(task));
   }
 
   function runTransaction<Result>(task: SqlTask<Result>): Promise<Result> {

@@ -46,9 +46,13 @@ export async function upsertRow<Column extends string>(
   );
 }
 
-export async function countRows(database: SqlDatabase, table: string): Promise<number> {
+export async function countRows(
+  database: SqlDatabase,
+  table: string,
+  condition = 'TRUE',
+): Promise<number> {
   const [row] = await database.getAllAsync<{ rowCount: number }>(
-    `SELECT COUNT(*) AS rowCount FROM ${table}`,
+    `SELECT COUNT(*) AS rowCount FROM ${table} WHERE ${condition}`,
     [],
   );
   return row?.rowCount ?? 0;

@@ -1,7 +1,7 @@
 import type { Workout } from '../../../domain/workout/types';
 import type { WorkoutRepository } from '../Storage';
 import type { SqlConnection, SqlDatabase } from './SqlConnection';
-import { insertNewRows, upsertRow } from './statements';
+import { countRows, insertNewRows, upsertRow } from './statements';
 
 type WorkoutRow = Omit<Workout, 'builtIn' | 'steps'> & {
   builtIn: number;
@@ -87,6 +87,9 @@ export function createWorkoutRepository({
         );
         return rows.map(parseWorkoutRow);
       }),
+
+    countCustomWorkouts: () =>
+      runQuery((database) => countRows(database, 'workouts', 'NOT builtIn')),
 
     deleteWorkout: (workoutId) =>
       runQuery(async (database) => {
