@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { asyncStorageOnboardingFlag } from '../../src/services/storage/asyncStorageOnboardingFlag';
 import { createExpoStorage } from '../../src/services/storage/createExpoStorage';
 import type { PlatformServices } from '../simulator/createSimulator';

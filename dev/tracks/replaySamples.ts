@@ -2,10 +2,8 @@ import { advancePaceWindow } from '../../src/domain/race/forecast/forecast';
 import type { RaceState } from '../../src/domain/race/live/raceState';
 import { selectForecastMs, selectProjectedMs } from '../../src/domain/race/live/selectors';
 import type { Transition } from '../../src/domain/recording/types';
-import type { Sample } from '../../src/domain/tracking/tracker';
+import { SPEED_WINDOW_MS, type Sample } from '../../src/domain/tracking/tracker';
 import type { TrackPoint } from '../../src/domain/tracking/types';
-
-const SPEED_WINDOW_MS = 5000;
 
 export type ReplaySample = {
   elapsedMs: number;
