@@ -4,44 +4,44 @@ import type { Fix } from '../../src/domain/tracking/types';
 
 const DEFAULT_ACCURACY_M = 5;
 const REQUIRED_COLUMNS = ['timeMs', 'lat', 'lon'];
+/** "1,710" and "1.710" may each be a fraction or a number with a thousands separator. */
+const AMBIGUOUS_TIME_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-function normalizeColumnName(name: string): string {
-  return name.trim().toLowerCase();
+function findColumnIndex(header: string[], column: string): number {
+  return header.findIndex(
+    (name) => name.replace(/[\W_]/g, '').toLowerCase() === column.toLowerCase(),
+  );
 }
 
 function parseRow(cells: string[], header: string[], lineNumber: number): Fix {
-  function readOptionalNumber(column: string): number | null {
-    const text = cells[header.indexOf(normalizeColumnName(column))]?.trim() ?? '';
-    if (text === '') return null;
-    const value = Number(text.replace(',', '.'));
-    if (!Number.isFinite(value)) {
-      throw new RangeError(`line ${lineNumber}: ${column} must be a number, received "${text}"`);
-    }
-    return value;
-  }
+  const readText = (column: string): string => cells[findColumnIndex(header, column)]?.trim() ?? '';
+  const createError = (column: string, requirement: string): RangeError =>
+    new RangeError(
+      `line ${lineNumber}: ${column} must be ${requirement}, received "${readText(column)}"`,
+    );
 
   function readNumber(column: string): number {
-    const value = readOptionalNumber(column);
-    if (value === null) throw new RangeError(`line ${lineNumber}: ${column} is required`);
+    const value = Number(readText(column).replace(',', '.'));
+    if (readText(column) === '' || !Number.isFinite(value)) throw createError(column, 'a number');
     return value;
   }
 
+  if (AMBIGUOUS_TIME_PATTERN.test(readText('timeMs'))) {
+    throw createError('timeMs', 'written without a thousands separator');
+  }
   return {
     timeMs: readNumber('timeMs'),
     lat: readNumber('lat'),
     lon: readNumber('lon'),
-    accuracyM: readOptionalNumber('accuracyM') ?? DEFAULT_ACCURACY_M,
-    speedMps: readOptionalNumber('speedMps'),
+    accuracyM: readText('accuracyM') ? readNumber('accuracyM') : DEFAULT_ACCURACY_M,
+    speedMps: readText('speedMps') ? readNumber('speedMps') : null,
   };
 }
 
 /** Parses CSV with the columns `timeMs,lat,lon` and optionally `accuracyM,speedMps`. */
 export function parseTrackFile(text: string): Fix[] {
-  const [headerCells = [], ...rows] = Papa.parse<string[]>(text.trim()).data;
-  const header = headerCells.map(normalizeColumnName);
-  const missingColumns = REQUIRED_COLUMNS.filter(
-    (column) => !header.includes(normalizeColumnName(column)),
-  );
+  const [header = [], ...rows] = Papa.parse<string[]>(text.trim().replace(/\r\n?/g, '\n')).data;
+  const missingColumns = REQUIRED_COLUMNS.filter((column) => findColumnIndex(header, column) < 0);
   if (missingColumns.length > 0) {
     throw new RangeError(`line 1: the header lacks the columns ${missingColumns.join(', ')}`);
   }
