@@ -88,7 +88,7 @@ test('workout summary', async ({ app, page }) => {
   await app.captureScreenshot('workout-summary-chart');
   await scrollToEnd(app);
   await app.captureScreenshot('workout-summary-end');
-  await app.pressButton('Delete workout');
+  await app.pressButton('Delete session');
   await app.captureScreenshot('workout-summary-delete');
   await app.pressButton('Cancel');
   await app.pressButton('Export PDF');

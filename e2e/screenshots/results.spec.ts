@@ -28,7 +28,7 @@ test.beforeEach(({ app }) => app.openHome());
 
 test('race summary and its report', async ({ app, page }) => {
   await app.loadSampleSeason();
-  await app.pressButton(/1000 m · K1.*Personal best/);
+  await app.pressButton(/Personal best.*1000 m · K1/);
   await app.captureScreenshot('summary-best');
   await app.pressButton('Edit official time');
   await app.enterText('Official time', '4:75');

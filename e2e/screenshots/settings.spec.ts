@@ -67,7 +67,7 @@ test('backup and restore', async ({ app, page }) => {
   });
   await app.pressButton('Restore');
   await app.captureScreenshot('restore-failed');
-  await app.pressButton('Try again');
+  await app.pressButton('Retry');
   await app.waitForText('Backup restored');
   await app.captureScreenshot('restore-done');
 });
@@ -81,14 +81,14 @@ test('backup failure and progress', async ({ app, page }) => {
       Promise.reject(new Error('SQLITE_IOERR'));
   });
   await app.pressButton('Back up');
-  await app.waitForText('Try again');
+  await app.waitForText('Retry');
   await app.captureScreenshot('backup-failed');
 
   await page.evaluate(() => {
     simulator.stores.services.storage.tracks.listPoints = () =>
       new Promise((resolve) => setTimeout(resolve, 400, []));
   });
-  await app.pressButton('Try again');
+  await app.pressButton('Retry');
   await app.waitForText(/^[3-6]\d%$/);
   await app.captureScreenshot('backup-progress');
 });

@@ -57,7 +57,7 @@ test('largest custom workout', async ({ app, page }) => {
   await app.selectOption('My workouts');
   await app.selectOption('Speed');
   await app.captureScreenshot('library-custom-no-match');
-  await app.pressButton('Show all');
+  await app.pressButton('Show all workouts');
   await app.captureScreenshot('library-custom');
   await app.pressButton(/^Wednesday/);
   await app.captureScreenshot('workout-detail-custom');

@@ -118,7 +118,7 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
       <ListGroup>
         <SelectRow
           icon="boat-outline"
-          label="Boat"
+          label="Boat class"
           options={BOAT_CLASS_OPTIONS}
           value={boatClass}
           onChange={setBoatClass}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { NotFoundState } from '../components/NotFoundState';
 import { RaceSummaryContent } from '../components/race/summary/RaceSummaryContent';
 import { Button } from '../components/ui/Button';
-import { EmptyState } from '../components/ui/EmptyState';
 import { QueryContent } from '../components/ui/QueryContent';
 import { Screen } from '../components/ui/Screen';
 import { Toolbar } from '../components/ui/Toolbar';
@@ -25,21 +25,15 @@ export function RaceSummaryScreen({
       onPress={() => navigation.navigate('ReportPreview', { subject: { type: 'race', raceId } })}
     />
   );
-  const missingState = (
-    <EmptyState
-      icon="search-outline"
-      title="Race not found"
-      message="It may have been deleted."
-      action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-    />
-  );
   return (
     <Screen
       header={<Toolbar title={race ? formatCategory(race) : 'Race'} />}
       footer={race && exportButton}
     >
       <QueryContent query={summaryQuery} subject="this race">
-        {(summary) => (summary ? <RaceSummaryContent {...summary} /> : missingState)}
+        {(summary) =>
+          summary ? <RaceSummaryContent {...summary} /> : <NotFoundState title="Race not found" />
+        }
       </QueryContent>
     </Screen>
   );

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ExportGpxButton } from '../components/data/ExportGpxButton';
 import { Disclaimer } from '../components/Disclaimer';
+import { NotFoundState } from '../components/NotFoundState';
 import { DeleteRecordingButton } from '../components/summary/DeleteRecordingButton';
 import { UnsavedBanner } from '../components/summary/UnsavedBanner';
 import { Button } from '../components/ui/Button';
-import { EmptyState } from '../components/ui/EmptyState';
 import { QueryContent } from '../components/ui/QueryContent';
 import { Screen } from '../components/ui/Screen';
 import { Toolbar } from '../components/ui/Toolbar';
@@ -49,16 +49,7 @@ export function WorkoutSummaryScreen({
 function SummaryContent({ summary }: { summary: SessionSummary | null }): ReactNode {
   const navigation = useAppNavigation();
   const { writes } = useStores().workout;
-  if (!summary) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title="Workout not found"
-        message="It has been deleted from this phone."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    );
-  }
+  if (!summary) return <NotFoundState title="Workout not found" />;
   const { session, comparison } = summary;
   return (
     <>
@@ -70,7 +61,7 @@ function SummaryContent({ summary }: { summary: SessionSummary | null }): ReactN
       <ExportGpxButton recording={session} />
       <DeleteRecordingButton
         recordingId={session.id}
-        noun="workout"
+        noun="session"
         writes={writes}
         deleteRecording={(storage) => storage.sessions.deleteSession(session.id)}
         onDeleted={navigation.goBack}

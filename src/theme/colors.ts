@@ -61,7 +61,7 @@ export const DARK_COLORS: Colors = {
   textOnMuted: '#CBD5E1',
   primary: '#2563EB',
   onSolid: '#FFFFFF',
-  scrim: '#00000080',
+  scrim: '#000000B3',
   accents: {
     blue: { text: '#60A5FA', fill: '#60A5FA', tint: '#22375A', solid: '#2563EB' },
     green: { text: '#34D399', fill: '#10B981', tint: '#1A4044', solid: '#047857' },

@@ -125,7 +125,7 @@ it('shares the track on Export GPX', async () => {
 it('returns to an empty History after the session is deleted', async () => {
   await openSummary();
 
-  await pressButton('Delete workout');
+  await pressButton('Delete session');
   await pressButton('Delete');
 
   expect(screen.getByText('No workouts yet')).toBeOnTheScreen();

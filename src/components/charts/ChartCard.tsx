@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Chart, ChartPoint } from '../../domain/chart/types';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ChartLegend } from './ChartLegend';
@@ -17,6 +18,7 @@ type ChartCardProps = {
 
 /** A chart with its title, its legend and the value of the touched point. */
 export function ChartCard({ title, chart, describePoint }: ChartCardProps): ReactNode {
+  const { maxLineScale } = useCompactLayout();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   function describeSelection(): string | undefined {
@@ -36,6 +38,7 @@ export function ChartCard({ title, chart, describePoint }: ChartCardProps): Reac
         tone={selectionText ? 'default' : 'secondary'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxLineScale}
       >
         {selectionText ?? 'Touch the chart to read a value'}
       </AppText>

@@ -24,7 +24,7 @@ export function BackupSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   if (creation.hasFailed) {
     return renderSheet(
-      { label: 'Try again', icon: 'refresh', onPress: creation.runAction },
+      { label: 'Retry', icon: 'refresh', onPress: creation.runAction },
       <EmptyState
         icon="alert-circle-outline"
         accent="red"

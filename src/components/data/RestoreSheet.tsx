@@ -49,7 +49,7 @@ function getMainAction(
     case 'failed':
       if (!hasChanges(state.backup.summary)) return { label: 'Done', onPress: closeSheet };
       return {
-        label: state.status === 'failed' ? 'Try again' : 'Restore',
+        label: state.status === 'failed' ? 'Retry' : 'Restore',
         icon: 'download-outline',
         onPress: () => restoration.runAction(state.backup),
       };

@@ -3,14 +3,14 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { groups } from 'd3-array';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PageCursor } from '../../stores/queries/historyPages';
 import { SPACING } from '../../theme/layout';
 import { Banner } from '../ui/Banner';
 import { LoadingState } from '../ui/LoadingState';
 import { QueryContent } from '../ui/QueryContent';
-import { LIST_CONTENT_STYLE } from '../ui/Screen';
+import { LIST_CONTENT_STYLE, ScrollContent } from '../ui/Screen';
 import { SectionLabel } from '../ui/SectionLabel';
 
 type HistoryListProps<Item> = {
@@ -53,11 +53,11 @@ export function HistoryList<Item extends PageCursor>({
 
   if (!query.data?.length) {
     return (
-      <ScrollView contentContainerStyle={[LIST_CONTENT_STYLE, styles.placeholder]}>
+      <ScrollContent>
         <QueryContent query={query} subject={subject}>
           {() => emptyState}
         </QueryContent>
-      </ScrollView>
+      </ScrollContent>
     );
   }
   return (
@@ -82,6 +82,5 @@ export function HistoryList<Item extends PageCursor>({
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flexGrow: 1 },
   row: { paddingBottom: SPACING.cardGap },
 });

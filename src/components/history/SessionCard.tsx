@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FOCUS_LABELS } from '../../domain/workout/labels';
 import { getOutcomeLabel } from '../../domain/workout/results/labels';
 import type { WorkoutSession } from '../../domain/workout/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -34,12 +33,11 @@ export function SessionCard({ session }: { session: WorkoutSession }): ReactNode
         <AppText variant="caption" tone="secondary">
           {date} · {formatClockTime(session.totalMs)} · {formatDistance(session.totalDistM)}
         </AppText>
-        <Row gap={6} isWrapping style={styles.badges}>
-          <Badge accent={accent} label={FOCUS_LABELS[session.focus]} />
-          {session.status !== 'completed' && (
+        {session.status !== 'completed' && (
+          <Row style={styles.badge}>
             <Badge accent="slate" label={getOutcomeLabel(session)} />
-          )}
-        </Row>
+          </Row>
+        )}
       </View>
     </Card>
   );
@@ -47,6 +45,6 @@ export function SessionCard({ session }: { session: WorkoutSession }): ReactNode
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingVertical: 14 },
-  details: { flex: 1, gap: 2 },
-  badges: { marginTop: 4 },
+  details: { flex: 1, justifyContent: 'center', gap: 2 },
+  badge: { marginTop: 4 },
 });

@@ -6,9 +6,12 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { TextTone } from '../ui/AppText';
 import { LargeNumber } from '../ui/LargeNumber';
 
-// Advance widths of Barlow Condensed Bold, as a fraction of the font size, with a margin.
+// Glyph sizes of Barlow Condensed Bold, as a fraction of the font size, with a margin.
 const DIGIT_WIDTH_EM = 0.52;
 const PUNCTUATION_WIDTH_EM = 0.28;
+const DIGIT_HEIGHT_EM = 0.88;
+/** Digits have no descender, so they lie this far below the centre of their line. */
+const DIGIT_OFFSET_EM = 0.05;
 
 type FittedNumberProps = {
   text: string;
@@ -28,10 +31,11 @@ export function FittedNumber({
   const widthEm = sum(text, (character) =>
     /[.:]/.test(character) ? PUNCTUATION_WIDTH_EM : DIGIT_WIDTH_EM,
   );
-  const size = Math.floor(Math.min(maxSize, height, width / widthEm));
+  const size = Math.floor(Math.min(maxSize, height / DIGIT_HEIGHT_EM, width / widthEm));
+  const transform = [{ translateY: -size * DIGIT_OFFSET_EM }];
   return (
     <View onLayout={onLayout} style={styles.frame}>
-      <LargeNumber size={size} tone={tone} style={[styles.number, { textAlign: align }]}>
+      <LargeNumber size={size} tone={tone} style={[styles.number, { textAlign: align, transform }]}>
         {text}
       </LargeNumber>
     </View>

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useGpsState } from '../../hooks/useGps';
 import { useStores } from '../../hooks/useStores';
+import { AccessProblemBanner } from '../gps/AccessProblemBanner';
 import { useAccessProblem } from '../gps/useAccessProblem';
 import { Banner } from '../ui/Banner';
 
@@ -16,10 +17,7 @@ export function LiveWarning({ isGpsLost, isLocked }: LiveWarningProps): ReactNod
   // Location can be switched off from the quick settings without a foreground event.
   useEffect(() => void gps.refreshAccess(), [gps, isGpsLost]);
 
-  if (problem) {
-    const action = isLocked ? undefined : { label: 'Turn on', onPress: problem.action.onPress };
-    return <Banner icon="location-outline" message={problem.title} action={action} />;
-  }
+  if (problem) return <AccessProblemBanner isLocked={isLocked} />;
   if (!hasBackgroundTaskFailed) return null;
   return <Banner icon="phone-portrait-outline" message="Keep the screen on to keep tracking." />;
 }

@@ -14,7 +14,7 @@ export function AccessResult(): ReactNode {
       <Banner
         icon="location-outline"
         message={`${problem.title}. You can look around, but not race yet.`}
-        action={{ label: 'Change', onPress: problem.action.onPress }}
+        action={{ label: 'Turn on', onPress: problem.action.onPress }}
       />
     );
   }

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
-import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { CourseIllustration } from './CourseIllustration';
 import type { PageContent } from './pages';
 
 export function OnboardingPage({
@@ -19,9 +19,12 @@ export function OnboardingPage({
   const { isShort } = useCompactLayout();
   return (
     <>
-      <HeroCard accent={page.accent} style={!isShort && styles.tallHero}>
-        {!isShort && <Icon name={page.icon} size={44} tone="onSolid" />}
-        <AppText variant="label" tone="onSolid" style={styles.overline}>
+      <HeroCard
+        accent={page.accent}
+        artwork={!isShort && <CourseIllustration accent={page.accent} />}
+        style={!isShort && styles.tallHero}
+      >
+        <AppText variant="label" tone="onSolid">
           {page.overline}
         </AppText>
         <AppText role="heading" variant={isShort ? 'heading' : 'title'} tone="onSolid">
@@ -40,4 +43,4 @@ export function OnboardingPage({
   );
 }
 
-const styles = StyleSheet.create({ tallHero: { minHeight: 196 }, overline: { marginTop: 'auto' } });
+const styles = StyleSheet.create({ tallHero: { flexGrow: 1 } });

@@ -6,7 +6,6 @@ export type PageName = (typeof PAGE_NAMES)[number];
 
 export type PageContent = {
   accent: Accent;
-  icon: IconName;
   overline: string;
   title: string;
   bullets: { icon: IconName; title: string; description: string }[];
@@ -15,7 +14,6 @@ export type PageContent = {
 export const PAGES: Record<PageName, PageContent> = {
   welcome: {
     accent: 'blue',
-    icon: 'flag-outline',
     overline: 'Welcome to Splitwater',
     title: 'Know your finish before the line',
     bullets: [
@@ -38,14 +36,12 @@ export const PAGES: Record<PageName, PageContent> = {
   },
   boat: {
     accent: 'violet',
-    icon: 'boat-outline',
     overline: 'Your boat',
     title: 'What do you paddle?',
     bullets: [],
   },
   location: {
     accent: 'sky',
-    icon: 'navigate-outline',
     overline: 'Location',
     title: 'GPS times every metre',
     bullets: [

@@ -10,45 +10,59 @@ import { formatRelativeDate } from '../../utils/date';
 import { formatMetres } from '../../utils/distance';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
-import { GoalBadge, OfficialBadge, PersonalBestBadge } from './RaceBadges';
+import { GoalBadge } from './GoalBadge';
+
+type RaceCardProps = { race: Race; isBest: boolean };
 
 /** A race in a list. Pressing it opens the summary. */
-export function RaceCard({ race, isBest }: { race: Race; isBest: boolean }): ReactNode {
-  const { colors } = useTheme();
+export function RaceCard({ race, isBest }: RaceCardProps): ReactNode {
   const navigation = useAppNavigation();
-  const todayEpochMs = useTodayEpochMs();
-  const isFinished = race.status === 'finished';
-  const isOfficial = race.officialMs !== null;
-  const accent = isFinished ? 'blue' : 'slate';
+  const date = formatRelativeDate(race.startedAt, useTodayEpochMs());
   return (
     <Card
       onPress={() => navigation.navigate('RaceSummary', { raceId: race.id })}
       style={styles.card}
     >
-      <View aria-hidden style={[styles.tile, { backgroundColor: colors.accents[accent].tint }]}>
-        <AppText variant="badge" tone={accent} allowFontScaling={false}>
-          {race.distanceM}
-        </AppText>
-      </View>
+      {isBest ? <PersonalBestTile /> : <DistanceTile race={race} />}
       <View style={styles.details}>
         <Row gap={4} justify="space-between" isWrapping>
           <AppText variant="heading">
-            {isFinished ? formatResult(race) : formatMetres(race.coveredM)}
+            {race.status === 'finished' ? formatResult(race) : formatMetres(race.coveredM)}
           </AppText>
           <GoalBadge race={race} />
         </Row>
         <AppText variant="caption" tone="secondary">
-          {formatRelativeDate(race.startedAt, todayEpochMs)} · {formatCategory(race)}
+          {date} · {formatCategory(race)}
+          {race.officialMs !== null && ' · Official'}
         </AppText>
-        {(isBest || isOfficial) && (
-          <Row gap={6} isWrapping style={styles.marks}>
-            {isBest && <PersonalBestBadge />}
-            {isOfficial && <OfficialBadge />}
-          </Row>
-        )}
       </View>
     </Card>
+  );
+}
+
+function DistanceTile({ race }: { race: Race }): ReactNode {
+  const { colors } = useTheme();
+  const accent = race.status === 'finished' ? 'blue' : 'slate';
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor: colors.accents[accent].tint }]}>
+      <AppText variant="badge" tone={accent} allowFontScaling={false}>
+        {race.distanceM}
+      </AppText>
+    </View>
+  );
+}
+
+function PersonalBestTile(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.tile, { backgroundColor: colors.accents.amber.tint }]}>
+      <Icon name="trophy" size={16} tone="amber" />
+      <AppText aria-label="Personal best" variant="badge" tone="amber" allowFontScaling={false}>
+        PB
+      </AppText>
+    </View>
   );
 }
 
@@ -56,5 +70,4 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingVertical: 14 },
   tile: { width: 46, height: 46, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   details: { flex: 1, gap: 2 },
-  marks: { marginTop: 4 },
 });

@@ -26,7 +26,7 @@ export const START_MODE_OPTIONS: Option<StartMode>[] = [
   {
     value: 'movement',
     label: 'When I start paddling',
-    description: 'Hands free. Hold the boat still, and the clock starts with your first stroke.',
+    description: 'Hands-free. Hold the boat still, and the clock starts with your first stroke.',
   },
 ];
 

@@ -8,7 +8,7 @@ import { showSuccessToast } from '../../stores/toasts';
 import type { StoredRecord, WriteQueue } from '../../stores/writeQueue';
 import { DeleteButton } from '../DeleteButton';
 
-const SUCCESS_MESSAGES = { race: 'Race deleted', workout: 'Workout deleted' };
+const SUCCESS_MESSAGES = { race: 'Race deleted', session: 'Session deleted' };
 
 type DeleteRecordingButtonProps = {
   recordingId: string;

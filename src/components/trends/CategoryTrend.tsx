@@ -30,7 +30,12 @@ function listMetrics({ best, recentAverageMs, results }: Trend): Metric[] {
       value: formatRaceTime(recentAverageMs),
       label: results.length < RECENT_RACE_COUNT ? 'Average' : `Last ${RECENT_RACE_COUNT} avg`,
     },
-    { icon: 'flag-outline', accent: 'violet', value: String(results.length), label: 'Races' },
+    {
+      icon: 'flag-outline',
+      accent: 'violet',
+      value: String(results.length),
+      label: results.length === 1 ? 'Race' : 'Races',
+    },
   ];
 }
 

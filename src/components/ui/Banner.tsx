@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import type { Accent } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
@@ -19,9 +20,11 @@ type BannerProps = {
 
 export function Banner({ icon, message, accent = 'amber', action }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const { isNarrow, maxLineScale } = useCompactLayout();
+  const hasIcon = !isNarrow || !action;
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: colors.accents[accent].solid }]}>
-      <Icon name={icon} tone="onSolid" />
+      {hasIcon && <Icon name={icon} tone="onSolid" />}
       <AppText role="alert" variant="bodyStrong" tone="onSolid" style={styles.message}>
         {message}
       </AppText>
@@ -30,7 +33,7 @@ export function Banner({ icon, message, accent = 'amber', action }: BannerProps)
           onPress={() => action.onPress()}
           style={[styles.action, { borderColor: colors.onSolid }]}
         >
-          <AppText variant="control" tone="onSolid">
+          <AppText variant="control" tone="onSolid" maxFontSizeMultiplier={maxLineScale}>
             {action.label}
           </AppText>
         </Touchable>
@@ -45,6 +48,8 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
+    marginVertical: -4,
+    marginRight: -6,
     paddingHorizontal: 12,
     borderRadius: RADII.control,
     borderWidth: 1,

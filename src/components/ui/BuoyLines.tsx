@@ -1,30 +1,27 @@
+import { cross, range } from 'd3-array';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 
-const LINE_OFFSETS = [0, 36, 72, 108];
+const LINE_COUNT = 4;
+const BUOYS_PER_LINE = 7;
 
-/** The dotted lane lines of a regatta course, drawn at the right edge of a solid parent. */
+const BUOYS = cross(range(LINE_COUNT), range(BUOYS_PER_LINE), (lineIndex, buoyIndex) => ({
+  cx: 36 + 24 * lineIndex - 5 * buoyIndex,
+  cy: 6 + 14 * buoyIndex,
+  fillOpacity: 0.42 * (1 - buoyIndex / BUOYS_PER_LINE),
+}));
+
+/** The lane lines of a regatta course. They fade out from the top right corner of a solid parent. */
 export function BuoyLines(): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.layer}>
-      <Svg width={220} height={300}>
-        {LINE_OFFSETS.map((offset) => (
-          <Line
-            key={offset}
-            x1={130 + offset}
-            y1={6}
-            x2={10 + offset * 1.3}
-            y2={300}
-            stroke={colors.onSolid}
-            strokeOpacity={0.25}
-            strokeWidth={5}
-            strokeLinecap="round"
-            strokeDasharray="0.1 15"
-          />
+      <Svg width={96} height={96}>
+        {BUOYS.map((buoy, index) => (
+          <Circle key={index} {...buoy} r={2.5} fill={colors.onSolid} />
         ))}
       </Svg>
     </View>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import type { Colors } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
-import { LARGE_CONTROL_SIZE, RADII } from '../../theme/layout';
+import { LARGE_CONTROL_SIZE, MIN_TARGET_SIZE, RADII } from '../../theme/layout';
 import { AppText, getToneColor, type TextTone } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -54,6 +55,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const { maxLineScale } = useCompactLayout();
   const { backgroundColor, tone } = getAppearance(colors, isDisabled ? 'disabled' : variant);
   return (
     <Touchable
@@ -69,6 +71,7 @@ export function Button({
         variant={size === 'large' ? 'toolbar' : 'control'}
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={maxLineScale}
         style={styles.label}
       >
         {label}
@@ -87,6 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   large: { minHeight: LARGE_CONTROL_SIZE, paddingHorizontal: 20 },
-  small: { minHeight: 46, paddingHorizontal: 14 },
+  small: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 14 },
   label: { flexShrink: 1 },
 });

@@ -53,9 +53,11 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
   content: { gap: 8 },
   chip: {
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 16,
+    paddingHorizontal: 13,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
   },

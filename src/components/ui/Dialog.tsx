@@ -44,7 +44,7 @@ export function Dialog({
         {actions.map((action) => (
           <Button key={action.label} {...action} />
         ))}
-        <Button label={cancelLabel} variant="text" size="small" onPress={onCancel} />
+        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
       </View>
     </ModalLayer>
   );
@@ -54,9 +54,8 @@ const styles = StyleSheet.create({
   dialog: {
     flexShrink: 1,
     gap: 8,
-    margin: 24,
+    margin: 12,
     padding: 24,
-    paddingBottom: 12,
     borderRadius: RADII.hero,
   },
   content: { gap: 10, paddingBottom: 12 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import type { Accent } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { AppText } from './AppText';
@@ -17,9 +18,10 @@ type EmptyStateProps = {
 
 /** Fills the available space with an empty, error or permission state. */
 export function EmptyState({ icon, accent, title, message, action }: EmptyStateProps): ReactNode {
+  const { isNarrow, isShort } = useCompactLayout();
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} accent={accent} size="large" />
+      <IconTile icon={icon} accent={accent} size={isNarrow && isShort ? 'medium' : 'large'} />
       <View style={styles.text}>
         <AppText role="heading" variant="subheading" align="center">
           {title}
@@ -28,7 +30,7 @@ export function EmptyState({ icon, accent, title, message, action }: EmptyStateP
           {message}
         </AppText>
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
@@ -41,5 +43,6 @@ const styles = StyleSheet.create({
     gap: 16,
     paddingVertical: 16,
   },
-  text: { alignSelf: 'stretch', gap: 8, paddingHorizontal: 8 },
+  text: { maxWidth: 340, gap: 8, paddingHorizontal: 12 },
+  action: { minWidth: 168, marginTop: 4 },
 });

@@ -1,17 +1,19 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ThemeContext } from '../../context/ThemeContext';
 import { useTheme } from '../../hooks/useTheme';
 import type { Accent } from '../../theme/colors';
-import { RADII } from '../../theme/layout';
+import { RADII, SPACING } from '../../theme/layout';
 import { BuoyLines } from './BuoyLines';
 import { Card } from './Card';
 
-type HeroCardProps = ComponentProps<typeof Card> & { accent?: Accent };
+type HeroCardProps = ComponentProps<typeof Card> & { accent?: Accent; artwork?: ReactNode };
 
-/** A solid card with the buoy motif. Its text uses the `onSolid` tone. */
+/** A solid card that looks the same in both themes. Its text uses the `onSolid` tone. */
 export function HeroCard({
   accent = 'blue',
+  artwork = <BuoyLines />,
   style,
   children,
   ...cardProps
@@ -22,12 +24,18 @@ export function HeroCard({
       style={[styles.hero, { backgroundColor: colors.accents[accent].solid }, style]}
       {...cardProps}
     >
-      <BuoyLines />
-      {children}
+      {artwork}
+      <ThemeContext value="light">{children}</ThemeContext>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { borderRadius: RADII.hero, borderWidth: 0, padding: 20, gap: 6, overflow: 'hidden' },
+  hero: {
+    borderRadius: RADII.hero,
+    borderWidth: 0,
+    padding: SPACING.heroPadding,
+    gap: 6,
+    overflow: 'hidden',
+  },
 });

@@ -34,7 +34,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { isNarrow } = useCompactLayout();
   const valueText = value !== undefined && (
-    <AppText variant="caption" tone="secondary" numberOfLines={1} style={!isNarrow && styles.value}>
+    <AppText variant="caption" tone="secondary" style={!isNarrow && styles.value}>
       {value}
     </AppText>
   );
@@ -74,5 +74,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 8 },
   text: { flex: 1 },
-  value: { maxWidth: '46%' },
+  value: { maxWidth: '46%', textAlign: 'right' },
 });

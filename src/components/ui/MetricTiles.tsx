@@ -13,7 +13,7 @@ export type Metric = { icon: IconName; accent: Accent; value: string; label: str
 
 /** A row of two or three equally wide tiles. */
 export function MetricTiles({ metrics }: { metrics: Metric[] }): ReactNode {
-  const { isNarrow } = useCompactLayout();
+  const { isNarrow, maxLineScale } = useCompactLayout();
   const isDense = isNarrow && metrics.length > 2;
   return (
     <Row align="stretch" gap={isDense ? 8 : 12}>
@@ -24,7 +24,7 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }): ReactNode {
             variant={isDense ? 'toolbar' : 'heading'}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={maxLineScale}
           >
             {value}
           </AppText>
@@ -32,7 +32,7 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }): ReactNode {
             variant="label"
             tone="secondary"
             align="center"
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={maxLineScale}
             style={styles.label}
           >
             {label}

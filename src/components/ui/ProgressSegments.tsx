@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import type { Accent } from '../../theme/colors';
 import { clampValue } from '../../utils/math';
 import { Row } from './Row';
 
@@ -12,6 +13,7 @@ type ProgressSegmentsProps = {
   /** From 0 to `segmentCount`. A fraction fills part of a segment. */
   filledCount: number;
   height?: number;
+  accent?: Accent;
 };
 
 export function ProgressSegments({
@@ -19,6 +21,7 @@ export function ProgressSegments({
   segmentCount,
   filledCount,
   height = 10,
+  accent = 'blue',
 }: ProgressSegmentsProps): ReactNode {
   const { colors } = useTheme();
   return (
@@ -37,7 +40,7 @@ export function ProgressSegments({
             style={{
               height,
               width: `${100 * clampValue(filledCount - index, 0, 1)}%`,
-              backgroundColor: colors.accents.blue.fill,
+              backgroundColor: colors.accents[accent].fill,
             }}
           />
         </View>

@@ -17,6 +17,7 @@ type ScreenProps = {
   layout?: 'scroll' | 'fixed' | 'list';
   /** The tab bar already covers the bottom inset. */
   hasTabBar?: boolean;
+  /** Applies to the header, the footer and `fixed` content. */
   gutter?: number;
   children: ReactNode;
 };
@@ -39,28 +40,37 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const sectionStyle = { paddingHorizontal: gutter, gap: SPACING.cardGap };
   const insetStyle = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+  const dividerStyle = { borderTopWidth: 1, borderColor: colors.border };
   return (
     <View style={[styles.fill, insetStyle, { backgroundColor: colors.screen }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={[sectionStyle, styles.pinned]}>{header}</View>}
         {layout === 'scroll' ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[sectionStyle, styles.scrollContent]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollContent>{children}</ScrollContent>
         ) : (
           <View style={[styles.fill, layout === 'fixed' && sectionStyle]}>{children}</View>
         )}
-        {footer && <View style={[sectionStyle, styles.pinned]}>{footer}</View>}
+        {footer && (
+          <View style={[sectionStyle, styles.pinned, layout === 'scroll' && dividerStyle]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
+  );
+}
+
+/** The content area of the `scroll` layout. A `list` screen uses it for anything but its list. */
+export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      {children}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   pinned: { paddingVertical: SPACING.cardGap },
-  scrollContent: { flexGrow: 1, paddingBottom: SPACING.gutter },
+  scrollContent: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.cardGap },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TARGET_SIZE, RADII } from '../../theme/layout';
 import { AppText } from './AppText';
@@ -14,6 +15,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SelectionProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const { maxLineScale } = useCompactLayout();
   return (
     <View
       role="radiogroup"
@@ -35,7 +37,7 @@ export function SegmentedControl<Value>({
                 variant="control"
                 tone={isSelected ? 'onSolid' : 'onMuted'}
                 align="center"
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={maxLineScale}
               >
                 {option.label}
               </AppText>

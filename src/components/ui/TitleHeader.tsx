@@ -10,22 +10,30 @@ type TitleHeaderProps = { title: string; overline?: string; accessory?: ReactNod
 
 /** The header of a tab screen. */
 export function TitleHeader({ title, overline, accessory }: TitleHeaderProps): ReactNode {
-  const { isNarrow } = useCompactLayout();
+  const { isNarrow, maxLineScale } = useCompactLayout();
   return (
-    <Row gap={8} style={styles.header}>
-      <View style={styles.text}>
-        {overline !== undefined && (
-          <AppText variant="label" tone="secondary" numberOfLines={1}>
-            {overline}
-          </AppText>
-        )}
-        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
+    <View style={styles.header}>
+      {overline !== undefined && (
+        <AppText variant="label" tone="secondary">
+          {overline}
+        </AppText>
+      )}
+      <Row gap={8}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          maxFontSizeMultiplier={maxLineScale}
+          style={styles.title}
+        >
           {title}
         </AppText>
-      </View>
-      {accessory}
-    </Row>
+        {accessory}
+      </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: MIN_TARGET_SIZE }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  title: { flex: 1 },
+});

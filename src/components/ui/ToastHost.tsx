@@ -1,13 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { addToastListener, type ToastMessage } from '../../stores/toasts';
-import { SPACING } from '../../theme/layout';
+import { LARGE_CONTROL_SIZE, SPACING } from '../../theme/layout';
 import type { Accent } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { Banner } from './Banner';
+
+/** Clears the toolbar, the footer and the tab bar, whose buttons stay usable. */
+const EDGE_OFFSET = LARGE_CONTROL_SIZE + 2 * SPACING.cardGap;
 
 function renderToast(message: string | undefined, icon: IconName, accent: Accent): ReactNode {
   if (!message) return null;
@@ -24,14 +27,28 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 function displayToast({ type, text }: ToastMessage): void {
-  Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 5000 : 2500 });
+  Toast.show({
+    type,
+    text1: text,
+    visibilityTime: type === 'error' ? 5000 : 2500,
+    // The library moves a bottom toast above the keyboard on iOS only.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
+  });
 }
 
 export function ToastHost(): ReactNode {
   useEffect(() => addToastListener(displayToast), []);
   const insets = useSafeAreaInsets();
-  // The offset keeps the toast below the toolbar, whose buttons stay usable.
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 68} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      topOffset={insets.top + EDGE_OFFSET}
+      bottomOffset={insets.bottom + EDGE_OFFSET}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ toast: { width: '100%', paddingHorizontal: SPACING.gutter } });
+const styles = StyleSheet.create({
+  toast: { width: '100%', paddingHorizontal: SPACING.liveGutter },
+});

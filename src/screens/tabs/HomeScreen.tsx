@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AccessProblemBanner } from '../../components/gps/AccessProblemBanner';
 import { GpsStatusPill } from '../../components/gps/GpsStatusPill';
 import { RaceHero } from '../../components/home/RaceHero';
 import { RecentActivity } from '../../components/home/RecentActivity';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
       hasTabBar
       header={<TitleHeader overline={today} title="Ready to race?" accessory={<GpsStatusPill />} />}
     >
+      <AccessProblemBanner />
       <RaceHero />
       <WorkoutsCard customWorkoutCount={summaryQuery.data?.customWorkoutCount ?? 0} />
       <QueryContent query={summaryQuery} subject="your races">

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { DISTANCE_OPTIONS } from '../../components/race/options';
 import { CategoryTrend } from '../../components/trends/CategoryTrend';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { QueryContent } from '../../components/ui/QueryContent';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScrollContent } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { createOptions } from '../../components/ui/selection';
 import { TitleHeader } from '../../components/ui/TitleHeader';
@@ -14,7 +13,6 @@ import { canDrawTrend } from '../../domain/race/analysis/trend';
 import type { RaceCategory } from '../../domain/race/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSelectedTrend } from '../../hooks/useRaceQueries';
-import { MIN_TARGET_SIZE } from '../../theme/layout';
 
 export function TrendsScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -33,7 +31,6 @@ export function TrendsScreen(): ReactNode {
           subject: { type: 'trend', category: data.category },
         })
       }
-      style={styles.exportButton}
     />
   );
   const header = (
@@ -45,28 +42,25 @@ export function TrendsScreen(): ReactNode {
         value={selection.distanceM ?? data?.category.distanceM}
         onChange={(distanceM) => setSelection({ ...selection, distanceM })}
       />
+      {data?.summary && (
+        <ChipGroup
+          label="Trend boat class"
+          options={createOptions(data.boatClasses, String)}
+          value={data.category.boatClass}
+          onChange={(boatClass) => setSelection({ ...data.category, boatClass })}
+        />
+      )}
     </>
   );
   return (
-    <Screen hasTabBar header={header}>
-      <QueryContent query={trendQuery} subject="your trends">
-        {({ category, boatClasses, summary }) => (
-          <>
-            {summary && (
-              <ChipGroup
-                label="Trend boat class"
-                options={createOptions(boatClasses, String)}
-                value={category.boatClass}
-                onChange={(boatClass) => setSelection({ ...category, boatClass })}
-              />
-            )}
+    <Screen hasTabBar layout="list" header={header}>
+      <ScrollContent key={data?.category.distanceM}>
+        <QueryContent query={trendQuery} subject="your trends">
+          {({ category, summary }) => (
             <CategoryTrend distanceM={category.distanceM} summary={summary} />
-          </>
-        )}
-      </QueryContent>
+          )}
+        </QueryContent>
+      </ScrollContent>
     </Screen>
   );
 }
-
-// The button has the height of the title row, so that the header does not move when it appears.
-const styles = StyleSheet.create({ exportButton: { minHeight: MIN_TARGET_SIZE } });

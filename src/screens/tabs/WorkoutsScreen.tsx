@@ -33,6 +33,7 @@ export function WorkoutsScreen({
   const workoutsQuery = useWorkouts();
   const [focus, setFocus] = useState<WorkoutFocus | null>(null);
   const segment = route.params?.segment ?? 'guided';
+  const isEmpty = segment === 'custom' && workoutsQuery.data?.every((workout) => workout.builtIn);
 
   function openEditor(): void {
     rootNavigation.navigate('WorkoutEditor', {});
@@ -52,12 +53,14 @@ export function WorkoutsScreen({
         value={segment}
         onChange={(selected) => navigation.setParams({ segment: selected })}
       />
-      <ChipGroup
-        label="Filter by focus"
-        options={FOCUS_FILTER_OPTIONS}
-        value={focus}
-        onChange={setFocus}
-      />
+      {!isEmpty && (
+        <ChipGroup
+          label="Filter by focus"
+          options={FOCUS_FILTER_OPTIONS}
+          value={focus}
+          onChange={setFocus}
+        />
+      )}
     </>
   );
   return (

@@ -128,7 +128,7 @@ describe('when writing fails', () => {
   it('can be retried', async () => {
     await startFailingBackup();
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(screen.getByText('Your backup is ready')).toBeOnTheScreen();
   });

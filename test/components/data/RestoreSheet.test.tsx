@@ -127,7 +127,7 @@ it('can be retried after a failed write', async () => {
   await pressButton('Restore');
   expect(screen.getByText(/Couldn't restore, so nothing was changed/)).toBeOnTheScreen();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await readRecords(storage)).toEqual(RECORDS);
 });

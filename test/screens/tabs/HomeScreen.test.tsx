@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '../../fakes/createFakeServices';
 import { createAbortedRaceFixture, createRaceFixture } from '../../fixtures/races';
-import { advanceTime, openTab, renderApp } from '../../support/renderApp';
+import { advanceTime, openTab, pressButton, renderApp } from '../../support/renderApp';
 
 it('shows the empty state without races', async () => {
   await renderApp();
@@ -52,6 +53,28 @@ it.each([
   await advanceTime(1000);
 
   expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+});
+
+describe('with location denied', () => {
+  function renderDeniedHome() {
+    const services = createFakeServices();
+    services.location.access = 'denied';
+    return renderApp({ services });
+  }
+
+  it('shows the GPS as off', async () => {
+    await renderDeniedHome();
+
+    expect(screen.getByText('GPS off')).toBeOnTheScreen();
+  });
+
+  it('opens the system settings from a banner', async () => {
+    const { device } = await renderDeniedHome();
+
+    await pressButton('Turn on');
+
+    expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('turns the GPS off when another tab is shown', async () => {

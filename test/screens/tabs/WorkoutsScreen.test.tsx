@@ -44,7 +44,7 @@ it('offers to clear a filter that matches no workout', async () => {
   await selectOption('My workouts');
   await selectOption('Power');
 
-  await pressButton('Show all');
+  await pressButton('Show all workouts');
 
   expect(screen.getByText('Mine')).toBeOnTheScreen();
 });

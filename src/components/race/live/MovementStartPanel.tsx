@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   START_CONFIRMATION_DISTANCE_M,
   type StartPhase,
 } from '../../../domain/race/live/startDetector';
-import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useRaceState } from '../../../hooks/useRaceState';
 import { useStores } from '../../../hooks/useStores';
 import type { Accent } from '../../../theme/colors';
 import type { IconName } from '../../../theme/icons';
-import { AppText } from '../../ui/AppText';
+import { LiveCard } from '../../live/LiveCard';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { ArmedCard, ArmedCardText } from './ArmedCard';
 
 type PhaseContent = { accent: Accent; icon: IconName; title: string; message: string };
 
@@ -44,32 +40,17 @@ const PHASE_CONTENT: Record<StartPhase, PhaseContent> = {
   },
 };
 
-export function MovementStartPanel({ isLocked }: { isLocked: boolean }): ReactNode {
+type MovementStartPanelProps = { caption: string; isLocked: boolean };
+
+export function MovementStartPanel({ caption, isLocked }: MovementStartPanelProps): ReactNode {
   const { race } = useStores();
-  const { isShort } = useCompactLayout();
   const phase = useRaceState(({ signal, startDetector }) =>
     signal === 'available' ? startDetector.phase : 'waitingForFix',
   );
-  const { accent, icon, title, message } = PHASE_CONTENT[phase];
   const canDetectStart = phase === 'ready' || phase === 'accelerating';
   return (
     <>
-      <ArmedCard accent={accent} aria-live="polite">
-        <Icon name={icon} size={isShort ? 80 : 140} tone="onSolid" />
-        <AppText
-          role="heading"
-          variant="title"
-          style={!isShort && styles.largeTitle}
-          tone="onSolid"
-          align="center"
-          maxFontSizeMultiplier={1.15}
-        >
-          {title}
-        </AppText>
-        <ArmedCardText accent={accent} maxFontSizeMultiplier={1.15} style={styles.message}>
-          {message}
-        </ArmedCardText>
-      </ArmedCard>
+      <LiveCard aria-live="polite" caption={caption} {...PHASE_CONTENT[phase]} />
       {!canDetectStart && !isLocked && (
         <Button
           label="Start the clock now"
@@ -81,8 +62,3 @@ export function MovementStartPanel({ isLocked }: { isLocked: boolean }): ReactNo
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  largeTitle: { fontSize: 38, lineHeight: 46 },
-  message: { maxWidth: 260, marginBottom: 12 },
-});

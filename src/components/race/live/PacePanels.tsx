@@ -23,7 +23,7 @@ export function PacePanels(): ReactNode {
           icon="warning"
           title="GPS lost"
           value={MISSING_VALUE}
-          caption="Keep going. The clock is running."
+          caption="The clock is still running"
         />
         <PredictionCard prediction={primary} secondary={secondary} />
       </>

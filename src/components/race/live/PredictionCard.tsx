@@ -57,6 +57,6 @@ function PredictionLine({
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0 },
-  shortCard: { paddingVertical: 8 },
+  shortCard: { minHeight: 72, paddingVertical: 6 },
   primary: { flex: 1 },
 });

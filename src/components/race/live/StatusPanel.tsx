@@ -48,7 +48,7 @@ export function StatusPanel({ accent, icon, title, value, caption }: StatusPanel
       </Row>
       <FittedNumber text={value} tone="onSolid" />
       <AppText
-        variant="control"
+        variant={isShort ? 'control' : 'row'}
         tone="onSolid"
         align="center"
         maxFontSizeMultiplier={1.15}
@@ -62,6 +62,6 @@ export function StatusPanel({ accent, icon, title, value, caption }: StatusPanel
 
 const styles = StyleSheet.create({
   panel: { flex: 1.15, alignItems: 'center', gap: 0, borderWidth: 0, borderRadius: RADII.hero },
-  shortPanel: { paddingVertical: 8 },
+  shortPanel: { flex: 1.3, paddingVertical: 6 },
   title: { textTransform: 'uppercase', letterSpacing: 1.5 },
 });

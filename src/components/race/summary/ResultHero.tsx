@@ -14,7 +14,7 @@ import { Badge } from '../../ui/Badge';
 import { HeroCard } from '../../ui/HeroCard';
 import { LargeNumber } from '../../ui/LargeNumber';
 import { Row } from '../../ui/Row';
-import { GoalBadge, PersonalBestBadge } from '../RaceBadges';
+import { GoalBadge } from '../GoalBadge';
 
 function listDetails(race: Race, units: SpeedUnits): string[] {
   const { finishedMs, officialMs, targetMs, coveredM, elapsedMs } = race;
@@ -41,8 +41,8 @@ export function ResultHero({ race, isBest }: { race: Race; isBest: boolean }): R
         {formatResult(race)}
       </LargeNumber>
       <Row gap={6} isWrapping>
-        {isFinished ? <GoalBadge race={race} /> : <Badge accent="amber" label="Aborted" />}
-        {isBest && <PersonalBestBadge />}
+        <GoalBadge race={race} />
+        {isBest && <Badge accent="amber" icon="trophy" label="Personal best" />}
         {race.pacingPattern && <Badge label={PACING_PATTERN_LABELS[race.pacingPattern]} />}
       </Row>
       <View style={styles.details}>

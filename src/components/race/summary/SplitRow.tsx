@@ -44,7 +44,7 @@ function Cell({
   style,
   ...textProps
 }: ComponentProps<typeof AppText>): ReactNode {
-  const { isNarrow } = useCompactLayout();
+  const { isNarrow, maxLineScale } = useCompactLayout();
   const valueStyle = isNarrow ? styles.narrowValue : styles.value;
   return (
     <AppText
@@ -53,7 +53,7 @@ function Cell({
       isTabular
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={maxLineScale}
       style={[variant === 'label' ? styles.heading : valueStyle, style]}
       {...textProps}
     />
@@ -106,7 +106,7 @@ export function SplitRow({ split, fastestMps, deltaColumns, hasBar }: SplitRowPr
 }
 
 const styles = StyleSheet.create({
-  heading: { letterSpacing: 0.5 },
+  heading: { letterSpacing: 0 },
   value: { fontSize: 13 },
   narrowValue: { fontSize: 12 },
   distance: { flex: 12 },

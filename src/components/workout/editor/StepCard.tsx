@@ -13,7 +13,7 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { MatchingStepsButton } from './MatchingStepsButton';
 import { StepActions } from './StepActions';
-import { STEP_CARD_PADDING, StepFields } from './StepFields';
+import { StepFields } from './StepFields';
 import { useStepListContext } from './StepListContext';
 import { StepSummary } from './StepSummary';
 
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   header: { height: COLLAPSED_CARD_HEIGHT - 2 },
   handle: { flex: 1, width: 48, alignItems: 'center', justifyContent: 'center' },
-  body: { gap: 10, padding: STEP_CARD_PADDING, borderTopWidth: 1 },
+  body: { gap: 10, padding: 12, borderTopWidth: 1 },
 });

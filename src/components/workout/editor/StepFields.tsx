@@ -10,9 +10,7 @@ import {
   type StepType,
 } from '../../../domain/workout/types';
 import { formatRateGuide, ZONES } from '../../../domain/workout/zones';
-import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useProfile } from '../../../hooks/useProfile';
-import { ChipGroup } from '../../ui/ChipGroup';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { createOptions } from '../../ui/selection';
 import { SelectRow } from '../../ui/SelectRow';
@@ -21,13 +19,10 @@ import type { StepProps } from './stepProps';
 import { StepTargetFields } from './StepTargetFields';
 import { StepValueFields } from './StepValueFields';
 
-export const STEP_CARD_PADDING = 12;
-
 const TYPE_OPTIONS = createOptions(STEP_TYPES, (type) => STEP_TYPE_LABELS[type]);
 
 export function StepFields({ draft, stepIndex }: StepProps): ReactNode {
   const { boatClass } = useProfile();
-  const { isNarrow } = useCompactLayout();
   const { setValue } = useFormContext<WorkoutDraft>();
   const zoneOptions = INTENSITY_ZONES.map((intensity) => ({
     value: intensity,
@@ -45,19 +40,14 @@ export function StepFields({ draft, stepIndex }: StepProps): ReactNode {
     setIntensity(STEP_DEFAULTS[type].intensity);
   }
 
-  const typeSelection = {
-    label: 'Step type',
-    options: TYPE_OPTIONS,
-    value: draft.type,
-    onChange: handleTypeChange,
-  };
   return (
     <>
-      {isNarrow ? (
-        <ChipGroup {...typeSelection} parentPadding={STEP_CARD_PADDING} />
-      ) : (
-        <SegmentedControl {...typeSelection} />
-      )}
+      <SegmentedControl
+        label="Step type"
+        options={TYPE_OPTIONS}
+        value={draft.type}
+        onChange={handleTypeChange}
+      />
       <StepValueFields draft={draft} stepIndex={stepIndex} />
       <SelectRow
         icon="speedometer-outline"

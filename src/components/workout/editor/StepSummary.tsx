@@ -32,7 +32,7 @@ export function StepSummary({
   onPress,
 }: StepSummaryProps): ReactNode {
   const { colors } = useTheme();
-  const { isNarrow } = useCompactLayout();
+  const { isNarrow, maxLineScale } = useCompactLayout();
   const accent = STEP_ACCENTS[type];
   const title = [STEP_TYPE_LABELS[type], valueText].filter(Boolean).join(' · ');
   return (
@@ -48,10 +48,20 @@ export function StepSummary({
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="row" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant="row"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxLineScale}
+          adjustsFontSizeToFit
+        >
           {title}
         </AppText>
-        <AppText variant="caption" tone={hasError ? 'red' : 'secondary'} numberOfLines={1}>
+        <AppText
+          variant="caption"
+          tone={hasError ? 'red' : 'secondary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxLineScale}
+        >
           {detail}
         </AppText>
       </View>

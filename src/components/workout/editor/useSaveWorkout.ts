@@ -22,7 +22,7 @@ export function useSaveWorkout(workout?: Workout): Action<WorkoutContent> & { is
       return storage.workouts.saveWorkout({ ...content, id, builtIn: false, createdAt });
     },
     {
-      errorMessage: "Couldn't save. Your changes are still here: try again.",
+      errorMessage: "Couldn't save. Your changes are still here, so try again.",
       onSuccess: () => setIsSaved(true),
     },
   );

@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { FOCUS_LABELS } from '../../../domain/workout/labels';
 import type { Workout, WorkoutFocus } from '../../../domain/workout/types';
-import { FOCUS_STYLES } from '../../../theme/workoutAccents';
 import { EmptyState } from '../../ui/EmptyState';
-import { LIST_CONTENT_STYLE } from '../../ui/Screen';
+import { LIST_CONTENT_STYLE, ScrollContent } from '../../ui/Screen';
 import { WorkoutCard } from './WorkoutCard';
 
 type WorkoutListProps = {
@@ -22,9 +20,9 @@ export function WorkoutList(props: WorkoutListProps): ReactNode {
   const matches = workouts.filter((workout) => focus === null || workout.focus === focus);
   if (matches.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[LIST_CONTENT_STYLE, styles.empty]}>
+      <ScrollContent>
         <EmptyList {...props} />
-      </ScrollView>
+      </ScrollContent>
     );
   }
   return (
@@ -43,10 +41,10 @@ function EmptyList({ workouts, focus, onClearFocus, onCreate }: WorkoutListProps
   if (focus !== null && workouts.length > 0) {
     return (
       <EmptyState
-        {...FOCUS_STYLES[focus]}
+        icon="funnel-outline"
         title={`No ${FOCUS_LABELS[focus].toLowerCase()} workouts`}
         message="None of your own workouts has this focus."
-        action={{ label: 'Show all', variant: 'secondary', onPress: onClearFocus }}
+        action={{ label: 'Show all workouts', onPress: onClearFocus }}
       />
     );
   }
@@ -59,5 +57,3 @@ function EmptyList({ workouts, focus, onClearFocus, onCreate }: WorkoutListProps
     />
   );
 }
-
-const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

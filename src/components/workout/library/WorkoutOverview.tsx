@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTotalDuration, formatTotalValue } from '../../../domain/workout/duration';
 import { FOCUS_LABELS } from '../../../domain/workout/labels';
 import type { Workout } from '../../../domain/workout/types';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useProfile } from '../../../hooks/useProfile';
 import { FOCUS_STYLES } from '../../../theme/workoutAccents';
 import { AppText } from '../../ui/AppText';
@@ -13,6 +14,7 @@ import { IntensityProfile } from './IntensityProfile';
 
 /** The name, purpose, intensity profile and totals of a workout. */
 export function WorkoutOverview({ workout }: { workout: Workout }): ReactNode {
+  const { isNarrow } = useCompactLayout();
   const { boatClass } = useProfile();
   const efforts = workout.steps.filter((step) => step.type === 'work');
   const duration = formatTotalDuration(workout.steps, boatClass);
@@ -23,7 +25,7 @@ export function WorkoutOverview({ workout }: { workout: Workout }): ReactNode {
         <AppText variant="label" tone={FOCUS_STYLES[workout.focus].accent}>
           {FOCUS_LABELS[workout.focus]} · {workout.builtIn ? 'Guided' : 'My workout'}
         </AppText>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {workout.name}
         </AppText>
         {workout.description !== '' && <AppText tone="secondary">{workout.description}</AppText>}

@@ -4,52 +4,26 @@ import { StyleSheet } from 'react-native';
 import { formatStepValue } from '../../../domain/workout/stepFormat';
 import { useWorkoutState } from '../../../hooks/useWorkoutState';
 import { SPACING } from '../../../theme/layout';
-import { AppText } from '../../ui/AppText';
-import { HeroCard } from '../../ui/HeroCard';
-import { Icon } from '../../ui/Icon';
-import { LargeNumber } from '../../ui/LargeNumber';
-
-type PanelProps = { title: string; caption?: string; children: ReactNode };
+import { CountdownCard, LiveCard } from '../../live/LiveCard';
 
 /** Fills the live screen until the first step begins. */
 export function CountdownPanel(): ReactNode {
   const seconds = useWorkoutState((workout) => workout.countdownSeconds);
   const step = useWorkoutState((workout) => workout.steps[0]);
-  return (
-    <Panel title="Get ready" caption={step && `${step.title} · ${formatStepValue(step)}`}>
-      <LargeNumber size={200} tone="onSolid">
-        {seconds}
-      </LargeNumber>
-    </Panel>
-  );
+  const caption = step && `${step.title} · ${formatStepValue(step)}`;
+  return <CountdownCard seconds={seconds} caption={caption} />;
 }
 
 /** Fills the live screen while an ended workout waits for its last fix. */
 export function EndedPanel({ isCompleted }: { isCompleted: boolean }): ReactNode {
   return (
-    <Panel
+    <LiveCard
+      icon={isCompleted ? 'checkmark-circle' : 'flag'}
       title={isCompleted ? 'Workout complete' : 'Workout ended'}
       caption="Saving your results…"
-    >
-      <Icon name={isCompleted ? 'checkmark-circle' : 'stop-circle'} size={140} tone="onSolid" />
-    </Panel>
+      style={styles.ended}
+    />
   );
 }
 
-function Panel({ title, caption, children }: PanelProps): ReactNode {
-  return (
-    <HeroCard accessible style={styles.panel}>
-      <AppText variant="title" tone="onSolid" align="center" maxFontSizeMultiplier={1.15}>
-        {title}
-      </AppText>
-      {children}
-      <AppText variant="row" tone="onSolid" align="center">
-        {caption}
-      </AppText>
-    </HeroCard>
-  );
-}
-
-const styles = StyleSheet.create({
-  panel: { flex: 1, alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.cardGap },
-});
+const styles = StyleSheet.create({ ended: { marginBottom: SPACING.cardGap } });

@@ -17,11 +17,12 @@ import { roundToDecimals } from '../../../utils/math';
 import { formatClockTime } from '../../../utils/time';
 import { FittedNumber } from '../../live/FittedNumber';
 import { AppText } from '../../ui/AppText';
+import { ProgressSegments } from '../../ui/ProgressSegments';
+import { Row } from '../../ui/Row';
 import { ProgressRing } from './ProgressRing';
 
-/** With less room, the number is shown without the ring. */
-const MIN_RING_SIZE = 120;
-const LARGE_RING_SIZE = 220;
+/** A smaller ring leaves too little room for the number, so a bar replaces it. */
+const MIN_RING_SIZE = 220;
 
 type Phase = { label: string; accent: Accent };
 type TimerProps = Pick<ViewProps, 'style' | 'children'> & { phaseLabel: string; unit: string };
@@ -29,6 +30,12 @@ type TimerProps = Pick<ViewProps, 'style' | 'children'> & { phaseLabel: string; 
 function formatRemainingValue(workout: WorkoutState, nowMs: number): string {
   const value = Math.ceil(selectRemainingValue(workout, nowMs));
   return selectCurrentStep(workout)?.mode === 'time' ? formatClockTime(value * 1000) : `${value}`;
+}
+
+function useRemainingFraction(): number {
+  return useWorkoutState((workout, nowMs) =>
+    roundToDecimals(selectRemainingFraction(workout, nowMs), 2),
+  );
 }
 
 function usePhase({ type }: WorkoutStep): Phase {
@@ -44,32 +51,58 @@ export function StepRing({ step }: { step: WorkoutStep }): ReactNode {
   const { width, height, onLayout } = useLayoutSize({ width: 160, height: 160 });
   const { label, accent } = usePhase(step);
   const size = Math.floor(Math.min(width, height));
-  const hasRing = size >= MIN_RING_SIZE;
-  const variant = size >= LARGE_RING_SIZE ? 'subheading' : 'badge';
   const unit = step.mode === 'time' ? 'left' : 'metres left';
+  const phaseText = (
+    <AppText variant="subheading" tone={accent} maxFontSizeMultiplier={1} style={styles.phase}>
+      {label}
+    </AppText>
+  );
+  const unitText = (
+    <AppText variant="subheading" maxFontSizeMultiplier={1}>
+      {unit}
+    </AppText>
+  );
   return (
     <View onLayout={onLayout} style={[styles.centered, styles.frame]}>
-      <View style={[styles.centered, styles.ring, { width: hasRing ? size : width, height: size }]}>
-        {hasRing && <RemainingRing size={size} accent={accent} />}
-        <Timer phaseLabel={label} unit={unit} style={hasRing ? styles.ringContent : styles.row}>
-          <AppText variant={variant} tone={accent} maxFontSizeMultiplier={1} style={styles.phase}>
-            {label}
-          </AppText>
+      {size >= MIN_RING_SIZE ? (
+        <View style={[styles.centered, styles.ring, { width: size, height: size }]}>
+          <RemainingRing size={size} accent={accent} />
+          <Timer phaseLabel={label} unit={unit} style={styles.ringContent}>
+            {phaseText}
+            <RemainingNumber />
+            {unitText}
+          </Timer>
+        </View>
+      ) : (
+        <Timer phaseLabel={label} unit={unit} style={StyleSheet.absoluteFill}>
           <RemainingNumber />
-          <AppText variant={variant} maxFontSizeMultiplier={1}>
-            {unit}
-          </AppText>
+          <Row gap={10}>
+            {phaseText}
+            <RemainingBar accent={accent} />
+            {unitText}
+          </Row>
         </Timer>
-      </View>
+      )}
     </View>
   );
 }
 
 function RemainingRing({ size, accent }: { size: number; accent: Accent }): ReactNode {
-  const filledFraction = useWorkoutState((workout, nowMs) =>
-    roundToDecimals(selectRemainingFraction(workout, nowMs), 2),
+  return <ProgressRing size={size} accent={accent} filledFraction={useRemainingFraction()} />;
+}
+
+function RemainingBar({ accent }: { accent: Accent }): ReactNode {
+  const fraction = useRemainingFraction();
+  return (
+    <View style={styles.frame}>
+      <ProgressSegments
+        label="Step remaining"
+        segmentCount={1}
+        filledCount={fraction}
+        accent={accent}
+      />
+    </View>
   );
-  return <ProgressRing size={size} accent={accent} filledFraction={filledFraction} />;
 }
 
 /** Updates its accessibility label on a tick without re-rendering `children`. */
@@ -91,7 +124,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   // Absolute positioning keeps the ring's size from affecting the measured frame.
   ring: { position: 'absolute' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, width: '100%', height: '100%' },
   ringContent: { alignItems: 'center', width: '76%', height: '62%' },
   phase: { textTransform: 'uppercase', letterSpacing: 1 },
 });

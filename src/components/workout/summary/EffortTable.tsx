@@ -7,6 +7,7 @@ import {
   INCOMPLETE_EFFORT_LABEL,
 } from '../../../domain/workout/results/labels';
 import type { SessionSummary } from '../../../domain/workout/results/sessionSummary';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useProfile } from '../../../hooks/useProfile';
 import { useTheme } from '../../../hooks/useTheme';
 import { RADII } from '../../../theme/layout';
@@ -80,6 +81,7 @@ function EffortRow({ effort, isBest }: { effort: Effort; isBest: boolean }): Rea
 }
 
 function Cells({ texts, variant, tone }: CellsProps): ReactNode {
+  const { maxLineScale } = useCompactLayout();
   return texts.map((text, columnIndex) => (
     <AppText
       key={columnIndex}
@@ -88,7 +90,7 @@ function Cells({ texts, variant, tone }: CellsProps): ReactNode {
       align={columnIndex === 0 ? 'left' : 'right'}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={maxLineScale}
       isTabular
       style={styles.cell}
     >

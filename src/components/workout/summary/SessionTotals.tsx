@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FOCUS_LABELS } from '../../../domain/workout/labels';
 import { formatEffortCount, getOutcomeLabel } from '../../../domain/workout/results/labels';
 import type { SessionSummary } from '../../../domain/workout/results/sessionSummary';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useProfile } from '../../../hooks/useProfile';
 import { FOCUS_STYLES } from '../../../theme/workoutAccents';
 import { formatDateTime } from '../../../utils/date';
@@ -17,6 +19,7 @@ import { MetricTiles } from '../../ui/MetricTiles';
 import { Row } from '../../ui/Row';
 
 export function SessionTotals({ summary }: { summary: SessionSummary }): ReactNode {
+  const { isNarrow } = useCompactLayout();
   const { units } = useProfile();
   const { session, meanSpeedMps } = summary;
   const isCompleted = session.status === 'completed';
@@ -24,18 +27,21 @@ export function SessionTotals({ summary }: { summary: SessionSummary }): ReactNo
     <>
       <HeroCard accent={isCompleted ? 'blue' : 'slate'}>
         <AppText variant="label" tone="onSolid">
-          {formatDateTime(session.startedAt)} · {session.boatClass}
+          Total time
         </AppText>
-        <AppText role="heading" variant="heading" tone="onSolid">
-          {session.name}
-        </AppText>
-        <LargeNumber size={72} tone="onSolid">
+        <LargeNumber size={isNarrow ? 58 : 72} tone="onSolid">
           {formatClockTime(session.totalMs)}
         </LargeNumber>
         <Row gap={6} isWrapping>
-          <Badge label={getOutcomeLabel(session)} accent={isCompleted ? 'green' : 'amber'} />
+          <Badge label={getOutcomeLabel(session)} accent={isCompleted ? 'green' : 'slate'} />
           <Badge label={FOCUS_LABELS[session.focus]} accent={FOCUS_STYLES[session.focus].accent} />
         </Row>
+        <AppText role="heading" variant="subheading" tone="onSolid" style={styles.name}>
+          {session.name}
+        </AppText>
+        <AppText variant="caption" tone="onSolid">
+          {formatDateTime(session.startedAt)} · {session.boatClass}
+        </AppText>
       </HeroCard>
       <MetricTiles
         metrics={[
@@ -57,3 +63,5 @@ export function SessionTotals({ summary }: { summary: SessionSummary }): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({ name: { marginTop: 6 } });

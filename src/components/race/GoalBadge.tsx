@@ -12,11 +12,3 @@ export function GoalBadge({ race }: { race: Race }): ReactNode {
   if (deltaMs === null) return <Badge label="No target" />;
   return <Badge accent={deltaMs > 0 ? 'red' : 'green'} label={formatGoalDelta(deltaMs)} />;
 }
-
-export function PersonalBestBadge(): ReactNode {
-  return <Badge accent="amber" icon="trophy" label="Personal best" />;
-}
-
-export function OfficialBadge(): ReactNode {
-  return <Badge accent="violet" icon="ribbon" label="Official" />;
-}
