@@ -73,7 +73,7 @@ test('movement start paced by the forecast', async ({ app }) => {
   await app.captureScreenshot('race-live-forecast');
 });
 
-test('live race with a target', async ({ app, page }) => {
+test('live race with a target', async ({ app }) => {
   await app.enterText('Target time', '420');
   await app.pressButton('Start');
   await app.captureScreenshot('race-live-countdown');
@@ -84,7 +84,6 @@ test('live race with a target', async ({ app, page }) => {
   await app.captureScreenshot('race-live-ahead');
   await app.configureSimulator({ speedMps: 3.4 });
   await app.waitForText('Behind');
-  await page.getByRole('button', { name: 'Hold to stop' }).hover();
   await app.captureScreenshot('race-live-behind');
   await app.configureSimulator({ hasSignal: false });
   await app.waitForText('GPS lost');
@@ -107,4 +106,13 @@ test('live race without a target', async ({ app }) => {
   await app.captureScreenshot('race-live-no-target');
   await app.pressButton('Lock screen');
   await app.captureScreenshot('race-live-locked');
+});
+
+test('hold to stop', async ({ app, page }) => {
+  await app.pressButton('Start');
+  await app.configureSimulator({ timeScale: 10 });
+  await app.waitForText('At this speed');
+  await page.getByRole('button', { name: 'Hold to stop' }).hover();
+  await page.mouse.down();
+  await app.captureScreenshot('race-live-hold-progress');
 });

@@ -6,6 +6,9 @@ declare const simulator: Simulator;
 
 /** The actions that flows and screenshots share. */
 export class AppDriver {
+  /** The page's warnings and errors. A test that expects one removes it. */
+  readonly consoleMessages: string[] = [];
+
   constructor(
     readonly page: Page,
     private readonly projectName: string,
@@ -76,12 +79,13 @@ export class AppDriver {
 /** Fails any test during which the page logs a warning or an error. */
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, provideFixture, testInfo) => {
-    const consoleMessages: string[] = [];
+    const app = new AppDriver(page, testInfo.project.name);
+    const { consoleMessages } = app;
     page.on('pageerror', (error) => consoleMessages.push(error.message));
     page.on('console', (message) => {
       if (['warning', 'error'].includes(message.type())) consoleMessages.push(message.text());
     });
-    await provideFixture(new AppDriver(page, testInfo.project.name));
+    await provideFixture(app);
     expect(consoleMessages).toEqual([]);
   },
 });
