@@ -41,7 +41,9 @@ test('failed volume check', async ({ app, page }) => {
   });
   await app.pressButton('Race');
   await app.pressButton('Check volume');
-  await app.getText(/^The voice didn't play/).evaluate((element) => element.scrollIntoView());
+  await app
+    .getText(/^The voice didn't play/)
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await app.captureScreenshot('race-setup-volume-failed');
 });
 

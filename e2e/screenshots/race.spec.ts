@@ -54,7 +54,7 @@ test('movement start paced by the forecast', async ({ app }) => {
   await app.pressButton(/^Pace me by/);
   await app.selectOption('Race forecast');
   await app.configureSimulator({ isSpeedConstant: true, speedMps: 1.2, timeScale: 10 });
-  await app.getText('Check volume').scrollIntoViewIfNeeded();
+  await app.getText('Race plan').scrollIntoViewIfNeeded();
   await app.captureScreenshot('race-setup-end');
   await app.pressButton('Start');
   await app.waitForText('Stop the boat');

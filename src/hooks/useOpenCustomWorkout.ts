@@ -7,7 +7,7 @@ export function useOpenCustomWorkout(): (workoutId: string) => void {
   const navigation = useAppNavigation();
   return useCallback(
     (workoutId) => {
-      navigation.popTo('Tabs', { screen: 'Workouts', params: { segment: 'custom' } });
+      navigation.popTo('Tabs', { screen: 'Workouts', params: { segment: 'custom', focus: null } });
       navigation.navigate('WorkoutDetail', { workoutId });
     },
     [navigation],

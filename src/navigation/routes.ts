@@ -2,11 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ReportSubject } from '../domain/report/types';
+import type { WorkoutFocus } from '../domain/workout/types';
 
 export type TabParams = {
   Home: undefined;
-  Workouts: { segment: 'guided' | 'custom' } | undefined;
-  History: undefined;
+  Workouts: { segment?: 'guided' | 'custom'; focus?: WorkoutFocus | null } | undefined;
+  History: { segment: 'races' | 'workouts' } | undefined;
   Trends: undefined;
   Settings: undefined;
 };

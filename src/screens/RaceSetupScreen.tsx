@@ -116,6 +116,7 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
       />
       <VoiceUpdatesSection distanceM={distanceM} />
       <ListGroup>
+        <VoiceCheckRow title="Check volume" />
         <SelectRow
           icon="boat-outline"
           label="Boat class"
@@ -138,7 +139,6 @@ export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): R
           onChange={(source) => updateProfile({ paceSource: source })}
         />
         <RacePlanRow category={category} targetMs={targetMs ?? null} />
-        <VoiceCheckRow title="Check volume" />
       </ListGroup>
     </Screen>
   );

@@ -32,7 +32,10 @@ export function WorkoutLiveScreen({ navigation }: RootScreenProps<'WorkoutLive'>
     } else if (!isActive) {
       navigation.reset({
         index: 1,
-        routes: [{ name: 'Tabs' }, { name: 'WorkoutSummary', params: { sessionId } }],
+        routes: [
+          { name: 'Tabs', params: { screen: 'History', params: { segment: 'workouts' } } },
+          { name: 'WorkoutSummary', params: { sessionId } },
+        ],
       });
     }
   }, [navigation, status, isActive, sessionId]);

@@ -130,3 +130,11 @@ it('returns to an empty History after the session is deleted', async () => {
 
   expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
 });
+
+it('leads back from a finished workout to its entry in History', async () => {
+  await completeWorkout();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /Tuesday 250s/ })).toHaveTextContent(/Today/);
+});

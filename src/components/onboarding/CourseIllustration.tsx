@@ -63,5 +63,5 @@ function Kayak({ color, waterColor }: { color: string; waterColor: string }): Re
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 110, margin: -SPACING.heroPadding, marginBottom: 0 },
+  frame: { flexGrow: 1, minHeight: 110, margin: -SPACING.heroPadding, marginBottom: 10 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -33,10 +33,13 @@ export function ModalLayer({ position, onDismiss, children }: ModalLayerProps): 
           onPress={onDismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
-        {children}
+        <View style={styles.content}>{children}</View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({ layer: { flex: 1 } });
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  content: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 480 },
+});

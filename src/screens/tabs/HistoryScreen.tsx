@@ -1,21 +1,23 @@
-import { useState, type ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 
 import { RaceHistory } from '../../components/history/RaceHistory';
 import { SessionHistory } from '../../components/history/SessionHistory';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import type { Option } from '../../components/ui/selection';
 import { TitleHeader } from '../../components/ui/TitleHeader';
+import type { TabParams } from '../../navigation/routes';
 
-type Segment = 'races' | 'workouts';
-
-const SEGMENT_OPTIONS: Option<Segment>[] = [
+const SEGMENT_OPTIONS = [
   { value: 'races', label: 'Races' },
   { value: 'workouts', label: 'Workouts' },
-];
+] as const;
 
-export function HistoryScreen(): ReactNode {
-  const [segment, setSegment] = useState<Segment>('races');
+export function HistoryScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParams, 'History'>): ReactNode {
+  const segment = route.params?.segment ?? 'races';
   const header = (
     <>
       <TitleHeader title="History" />
@@ -23,7 +25,7 @@ export function HistoryScreen(): ReactNode {
         label="Type of result"
         options={SEGMENT_OPTIONS}
         value={segment}
-        onChange={setSegment}
+        onChange={(selected) => navigation.setParams({ segment: selected })}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { IconButton } from '../../components/ui/IconButton';
@@ -11,7 +11,7 @@ import { TitleHeader } from '../../components/ui/TitleHeader';
 import { WorkoutList } from '../../components/workout/library/WorkoutList';
 import { BUILT_IN_WORKOUT_COUNT } from '../../domain/workout/builtInWorkouts';
 import { FOCUS_LABELS } from '../../domain/workout/labels';
-import { WORKOUT_FOCUSES, type WorkoutFocus } from '../../domain/workout/types';
+import { WORKOUT_FOCUSES } from '../../domain/workout/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWorkouts } from '../../hooks/useWorkouts';
 import type { TabParams } from '../../navigation/routes';
@@ -31,8 +31,7 @@ export function WorkoutsScreen({
 }: BottomTabScreenProps<TabParams, 'Workouts'>): ReactNode {
   const rootNavigation = useAppNavigation();
   const workoutsQuery = useWorkouts();
-  const [focus, setFocus] = useState<WorkoutFocus | null>(null);
-  const segment = route.params?.segment ?? 'guided';
+  const { segment = 'guided', focus = null } = route.params ?? {};
   const isEmpty = segment === 'custom' && workoutsQuery.data?.every((workout) => workout.builtIn);
 
   function openEditor(): void {
@@ -58,7 +57,7 @@ export function WorkoutsScreen({
           label="Filter by focus"
           options={FOCUS_FILTER_OPTIONS}
           value={focus}
-          onChange={setFocus}
+          onChange={(selected) => navigation.setParams({ focus: selected })}
         />
       )}
     </>
@@ -71,7 +70,7 @@ export function WorkoutsScreen({
             key={`${segment}-${focus}`}
             workouts={workouts.filter((workout) => workout.builtIn === (segment === 'guided'))}
             focus={focus}
-            onClearFocus={() => setFocus(null)}
+            onClearFocus={() => navigation.setParams({ focus: null })}
             onCreate={openEditor}
           />
         )}

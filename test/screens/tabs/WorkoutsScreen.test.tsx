@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { createWorkoutFixture } from '../../fixtures/workouts';
 import { openLibrary } from '../../support/libraryActions';
-import { openTab, pressButton, renderApp, selectOption } from '../../support/renderApp';
+import { enterText, openTab, pressButton, renderApp, selectOption } from '../../support/renderApp';
 
 it('lists the guided workouts with their focus and duration', async () => {
   await openLibrary();
@@ -47,6 +47,18 @@ it('offers to clear a filter that matches no workout', async () => {
   await pressButton('Show all workouts');
 
   expect(screen.getByText('Mine')).toBeOnTheScreen();
+});
+
+it('clears the focus filter so that a new workout is listed', async () => {
+  await openLibrary();
+  await selectOption('Power');
+  await pressButton('New workout');
+  await enterText('Name', 'Club 500s');
+
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /^Club 500s, Race fitness/ })).toBeOnTheScreen();
 });
 
 it('retries a failed load', async () => {

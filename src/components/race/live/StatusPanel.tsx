@@ -46,7 +46,7 @@ export function StatusPanel({ accent, icon, title, value, caption }: StatusPanel
           {title}
         </AppText>
       </Row>
-      <FittedNumber text={value} tone="onSolid" />
+      <FittedNumber text={value} tone="onSolid" maxSize={160} />
       <AppText
         variant={isShort ? 'control' : 'row'}
         tone="onSolid"
