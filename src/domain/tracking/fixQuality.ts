@@ -1,9 +1,10 @@
 import { calculateSpeedMps } from '../../utils/speed';
 import { calculateDistanceM } from './geometry';
-import type { Fix, GpsStatus } from './types';
+import type { Fix, GpsStatus, TimedPosition } from './types';
 
 export const GOOD_ACCURACY_M = 15;
 export const MAX_ACCURACY_M = 20;
+export const MIN_MOVING_SPEED_MPS = 1;
 export const MAX_SPEED_MPS = 8;
 export const FIX_TIMEOUT_MS = 5000;
 
@@ -25,7 +26,7 @@ export function getReportedSpeedMps({ speedMps }: Pick<Fix, 'speedMps'>): number
   return speedMps !== null && speedMps > 0 && speedMps <= MAX_SPEED_MPS ? speedMps : null;
 }
 
-export function calculateImpliedSpeedMps(from: Fix, to: Fix): number {
+export function calculateImpliedSpeedMps(from: TimedPosition, to: TimedPosition): number {
   return calculateSpeedMps(calculateDistanceM(from, to), to.timeMs - from.timeMs);
 }
 

@@ -1,6 +1,6 @@
-import { greatest, min, pairs, sort } from 'd3-array';
+import { greatest, maxIndex, min, pairs, sort } from 'd3-array';
 
-import { getReportedSpeedMps } from './fixQuality';
+import { calculateImpliedSpeedMps, getReportedSpeedMps, MIN_MOVING_SPEED_MPS } from './fixQuality';
 import { calculateDistanceM } from './geometry';
 import type { Fix, LocationReading } from './types';
 
@@ -9,8 +9,11 @@ const NOMINAL_FIX_INTERVAL_MS = 1000;
 const MAX_LATENCY_MS = 1000;
 const MAX_FUTURE_MS = 1000;
 const MIN_CLOCK_CHANGE_MS = 100;
+/** At rest, distance cannot distinguish sleep from a clock change. A smaller jump is sleep. */
+const MIN_CLOCK_CHANGE_AT_REST_MS = 5000;
 const CALIBRATION_BATCH_COUNT = 3;
 const MAX_AGE_VARIATION_MS = 500;
+const MAX_RECENT_READING_COUNT = 60;
 
 export type ClockReading = { epochMs: number; monotonicMs: number };
 
@@ -28,7 +31,10 @@ export type Timeline = {
   providerOffsetMs: number;
   /** System time minus monotonic time, as last reconciled. */
   systemOffsetMs: number;
-  lastFix: Fix | null;
+  /** The last two fixes, oldest first. */
+  lastFixes: Fix[];
+  /** Identifies the readings that both the watch and the background task deliver. */
+  recentReadings: LocationReading[];
   ageSeries: AgeSeries | null;
 };
 
@@ -37,15 +43,22 @@ type MappedBatch = { timeline: Timeline; fixes: Fix[] };
 export function createTimeline({ epochMs, monotonicMs }: ClockReading): Timeline {
   const systemOffsetMs = Math.round(epochMs - monotonicMs);
   const providerOffsetMs = -systemOffsetMs;
-  return { sleepMs: 0, providerOffsetMs, systemOffsetMs, lastFix: null, ageSeries: null };
+  return {
+    sleepMs: 0,
+    providerOffsetMs,
+    systemOffsetMs,
+    lastFixes: [],
+    recentReadings: [],
+    ageSeries: null,
+  };
 }
 
 export function getTimelineMs(timeline: Timeline, monotonicMs: number): number {
   return Math.round(monotonicMs + timeline.sleepMs);
 }
 
-function isInSequence({ lastFix }: Timeline, timeMs: number, nowMs: number): boolean {
-  return timeMs > (lastFix?.timeMs ?? -Infinity) && timeMs <= nowMs + MAX_FUTURE_MS;
+function isInSequence({ lastFixes }: Timeline, timeMs: number, nowMs: number): boolean {
+  return timeMs > (lastFixes.at(-1)?.timeMs ?? -Infinity) && timeMs <= nowMs + MAX_FUTURE_MS;
 }
 
 /** Moves the provider offset. Fixes stamped before the jump keep their times. */
@@ -70,16 +83,18 @@ function shiftProvider(
 
 /** Tests whether the longest interval between fixes exceeds the boat's movement by `jumpMs`. */
 function hasTimestampJump({ timeline, fixes }: MappedBatch, jumpMs: number): boolean {
-  const sequence = sort(
-    timeline.lastFix ? [timeline.lastFix, ...fixes] : fixes,
-    (fix) => fix.timeMs,
-  );
-  const longestPair = greatest(pairs(sequence), ([from, to]) => to.timeMs - from.timeMs);
-  if (!longestPair) return true;
-  const [from, to] = longestPair;
-  const speedMps = getReportedSpeedMps(to);
-  const travelMs = speedMps ? (1000 * calculateDistanceM(from, to)) / speedMps : 0;
-  return to.timeMs - from.timeMs - Math.max(travelMs, NOMINAL_FIX_INTERVAL_MS) > jumpMs / 2;
+  const sequence = sort([...timeline.lastFixes.slice(-1), ...fixes], (fix) => fix.timeMs);
+  const fromIndex = maxIndex(pairs(sequence), ([from, to]) => to.timeMs - from.timeMs);
+  const [from, to] = sequence.slice(fromIndex);
+  if (!from || !to) return true;
+
+  const earlierFix = sequence[fromIndex - 1] ?? timeline.lastFixes[0] ?? from;
+  const speedMps = getReportedSpeedMps(from) ?? calculateImpliedSpeedMps(earlierFix, from);
+  if (speedMps < MIN_MOVING_SPEED_MPS && jumpMs < MIN_CLOCK_CHANGE_AT_REST_MS) return false;
+
+  const travelMs = (1000 * calculateDistanceM(from, to)) / Math.max(speedMps, MIN_MOVING_SPEED_MPS);
+  const excessMs = to.timeMs - from.timeMs - Math.max(travelMs, NOMINAL_FIX_INTERVAL_MS);
+  return Math.abs(excessMs - jumpMs) < jumpMs / 2;
 }
 
 /** Attributes a divergence of system and monotonic time to sleep or to a clock change. */
@@ -92,8 +107,11 @@ function reconcileSystemClock(batch: MappedBatch, clock: ClockReading): MappedBa
   const nowMs = getTimelineMs(batch.timeline, clock.monotonicMs);
   const getSmallestAgeMs = (shiftMs: number): number =>
     min(fixes, (fix) => Math.abs(nowMs - fix.timeMs - shiftMs)) ?? 0;
+  const hasProviderFollowed =
+    getSmallestAgeMs(-changeMs) < getSmallestAgeMs(0) ||
+    (changeMs > 0 && fixes.some((fix) => fix.timeMs > nowMs + MAX_FUTURE_MS));
   // The change stays pending while the provider's timestamps have not followed it.
-  if (getSmallestAgeMs(-changeMs) >= getSmallestAgeMs(0)) return batch;
+  if (!hasProviderFollowed) return batch;
 
   const timeline = { ...batch.timeline, systemOffsetMs };
   if (changeMs > 0 && !hasTimestampJump(batch, changeMs)) {
@@ -131,6 +149,26 @@ function calibrateProvider(batch: MappedBatch, nowMs: number, isRecording: boole
     : { timeline: { ...timeline, ageSeries }, fixes };
 }
 
+function isDuplicate({ recentReadings }: Timeline, reading: LocationReading): boolean {
+  return recentReadings.some(
+    ({ timestamp, lat, lon }) =>
+      timestamp === reading.timestamp && lat === reading.lat && lon === reading.lon,
+  );
+}
+
+/** Omits duplicates, because a series of late ones looks like a provider clock that jumped back. */
+function mapNewReadings(timeline: Timeline, readings: readonly LocationReading[]): MappedBatch {
+  const newReadings = readings.filter((reading) => !isDuplicate(timeline, reading));
+  const recentReadings = [...timeline.recentReadings, ...newReadings];
+  return {
+    timeline: { ...timeline, recentReadings: recentReadings.slice(-MAX_RECENT_READING_COUNT) },
+    fixes: newReadings.map(({ timestamp, ...reading }) => ({
+      ...reading,
+      timeMs: Math.round(timestamp + timeline.providerOffsetMs),
+    })),
+  };
+}
+
 /** Converts a batch to fixes in strictly increasing order, without duplicates or future times. */
 export function mapReadings(
   previousTimeline: Timeline,
@@ -138,14 +176,7 @@ export function mapReadings(
   clock: ClockReading,
   isRecording: boolean,
 ): MappedBatch {
-  const uncorrectedFixes = readings.map(({ timestamp, ...reading }) => ({
-    ...reading,
-    timeMs: Math.round(timestamp + previousTimeline.providerOffsetMs),
-  }));
-  const reconciled = reconcileSystemClock(
-    { timeline: previousTimeline, fixes: uncorrectedFixes },
-    clock,
-  );
+  const reconciled = reconcileSystemClock(mapNewReadings(previousTimeline, readings), clock);
   const nowMs = getTimelineMs(reconciled.timeline, clock.monotonicMs);
   const calibrated = calibrateProvider(reconciled, nowMs, isRecording);
 
@@ -153,7 +184,7 @@ export function mapReadings(
   const fixes: Fix[] = [];
   for (const fix of sort(calibrated.fixes, ({ timeMs }) => timeMs)) {
     if (!isInSequence(timeline, fix.timeMs, nowMs)) continue;
-    timeline = { ...timeline, lastFix: fix };
+    timeline = { ...timeline, lastFixes: [...timeline.lastFixes.slice(-1), fix] };
     fixes.push(fix);
   }
   return { timeline, fixes };

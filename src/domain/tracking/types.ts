@@ -11,6 +11,8 @@ export type LocationReading = {
 /** A reading on the recording timeline, which is continuous across clock changes. */
 export type Fix = Omit<LocationReading, 'timestamp'> & { timeMs: number };
 
+export type TimedPosition = Pick<Fix, 'lat' | 'lon' | 'timeMs'>;
+
 /** An accepted fix of a race or workout session. */
 export type TrackPoint = {
   /** Integer milliseconds since the start, excluding pauses. Strictly increasing. */

@@ -1,6 +1,7 @@
-import { range } from 'd3-array';
+import { range, sort } from 'd3-array';
 
 import { createTimeline, getTimelineMs, mapReadings } from '../../../src/domain/tracking/timeline';
+import type { Fix } from '../../../src/domain/tracking/types';
 import { createFix } from '../../fixtures/fixes';
 
 const EPOCH_MS = 1_800_000_000_000;
@@ -12,6 +13,11 @@ type Scenario = {
   /** The true times of the fixes of each batch. A batch arrives with its newest fix. */
   batches?: number[][];
   latencyMs?: number;
+  /** The latency of the background task, which delivers every batch a second time. */
+  taskLatencyMs?: number;
+  /** From this time on, only the background task delivers. */
+  lockSecond?: number;
+  getFix?: (second: number) => Fix;
   provider?: ClockError;
   system?: ClockError;
   monotonic?: ClockError;
@@ -22,25 +28,34 @@ function createJump(jumpMs: number): ClockError {
   return (second) => (second >= 10 ? jumpMs : 0);
 }
 
+function listDeliveries(batches: number[][], latencyMs: number) {
+  return batches.map((batch) => ({ batch, arrivalMs: Math.max(...batch) * 1000 + latencyMs }));
+}
+
 function runScenario({
   batches = range(1, 21).map((second) => [second]),
   latencyMs = 0,
+  taskLatencyMs,
+  lockSecond = Infinity,
+  getFix = (second) => createFix(second, 4 * second),
   isRecording = true,
   ...errors
 }: Scenario) {
   let timeline = createTimeline({ epochMs: EPOCH_MS, monotonicMs: 0 });
   let nowMs = 0;
-  let arrivalSecond = 0;
   const fixSeconds: number[] = [];
-  for (const batch of batches) {
-    arrivalSecond = Math.max(arrivalSecond, ...batch);
-    const arrivalMs = arrivalSecond * 1000 + latencyMs;
+  const deliveries = [
+    ...listDeliveries(batches, latencyMs).filter(({ arrivalMs }) => arrivalMs < lockSecond * 1000),
+    ...(taskLatencyMs === undefined ? [] : listDeliveries(batches, taskLatencyMs)),
+  ];
+  for (const { batch, arrivalMs } of sort(deliveries, (delivery) => delivery.arrivalMs)) {
+    const arrivalSecond = arrivalMs / 1000;
     const clock = {
       epochMs: EPOCH_MS + arrivalMs + (errors.system?.(arrivalSecond) ?? 0),
       monotonicMs: arrivalMs + (errors.monotonic?.(arrivalSecond) ?? 0),
     };
     const readings = batch.map((second) => ({
-      ...createFix(second, 4 * second),
+      ...getFix(second),
       timestamp: EPOCH_MS + second * 1000 + (errors.provider?.(second) ?? 0),
     }));
     const result = mapReadings(timeline, readings, clock, isRecording);
@@ -60,10 +75,15 @@ it('times steadily late fixes by their timestamps during a recording', () => {
 });
 
 it('ignores late duplicates that are interleaved with current fixes', () => {
-  const batches = range(5, 21).flatMap((second) => [[second], [second - 4]]);
-
-  expect(runScenario({ batches }).fixSeconds).toEqual(range(5, 21));
+  expect(runScenario({ taskLatencyMs: 4000 }).fixSeconds).toEqual(range(1, 21));
 });
+
+it.each([1300, 5000])(
+  'keeps every time when the screen locks and the background task is %i ms late',
+  (taskLatencyMs) => {
+    expect(runScenario({ taskLatencyMs, lockSecond: 10 }).fixSeconds).toEqual(range(1, 21));
+  },
+);
 
 describe.each([-3_600_000, -30_000, -2000, 2000, 30_000, 3_600_000])(
   'after a jump of %i ms',
@@ -79,6 +99,18 @@ describe.each([-3_600_000, -30_000, -2000, 2000, 30_000, 3_600_000])(
 
     it('keeps every time when only the system clock jumps', () => {
       expect(runScenario({ system: jump })).toEqual({ fixSeconds: range(1, 21), nowMs: 20_000 });
+    });
+
+    it('keeps every time when late duplicates follow the jump', () => {
+      expect(runScenario({ system: jump, provider: jump, taskLatencyMs: 1800 }).fixSeconds).toEqual(
+        range(1, 21),
+      );
+    });
+
+    it('recovers from a jump of the provider between late duplicates', () => {
+      const { fixSeconds } = runScenario({ provider: jump, taskLatencyMs: 1400 });
+
+      expect(fixSeconds.slice(-9)).toEqual(range(12, 21));
     });
 
     it('recovers within three fixes when only the provider jumps', () => {
@@ -111,6 +143,45 @@ it('adds the time that the device sleeps during a gap', () => {
   const result = runScenario({ batches: [[1], [2], [40], [41]], monotonic: createJump(-35_000) });
 
   expect(result).toEqual({ fixSeconds: [1, 2, 40, 41], nowMs: 41_000 });
+});
+
+it.each([0, -1])('adds the sleep during a gap when speedMps is %i', (speedMps) => {
+  const { fixSeconds } = runScenario({
+    batches: [[1], [2], [40], [41]],
+    monotonic: createJump(-35_000),
+    getFix: (second) => createFix(second, 4 * second, { speedMps }),
+  });
+
+  expect(fixSeconds).toEqual([1, 2, 40, 41]);
+});
+
+it('adds the sleep during a missed fix while the boat is at rest', () => {
+  const { fixSeconds } = runScenario({
+    batches: [[1], [2], [4], [5]],
+    monotonic: (second) => -900 * (second - 1),
+    getFix: (second) => createFix(second, 0, { speedMps: 0 }),
+  });
+
+  expect(fixSeconds).toEqual([1, 2, 4, 5]);
+});
+
+it('drops no steadily late fix while the device sleeps', () => {
+  const { fixSeconds } = runScenario({
+    latencyMs: 3000,
+    monotonic: (second) => -900 * Math.max(0, second - 5),
+  });
+
+  expect(fixSeconds).toEqual(range(1, 21));
+});
+
+it.each([0, 4])('subtracts a clock change at %i m/s without a reported speed', (trueSpeedMps) => {
+  const { fixSeconds } = runScenario({
+    system: createJump(30_000),
+    provider: createJump(30_000),
+    getFix: (second) => createFix(second, trueSpeedMps * second, { speedMps: 0 }),
+  });
+
+  expect(fixSeconds).toEqual(range(1, 21));
 });
 
 it.each([-18_000, -2000, 2000, 18_000])(
