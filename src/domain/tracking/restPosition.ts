@@ -7,7 +7,7 @@ import type { Tracker } from './tracker';
 export function discardRestDrift(tracker: Tracker): Tracker {
   const lastSample = tracker.recentSamples.at(-1);
   if (!lastSample?.restPosition) return tracker;
-  const restPosition = { lat: lastSample.lat, lon: lastSample.lon };
+  const restPosition = { lat: lastSample.lat, lon: lastSample.lon, timeMs: lastSample.timeMs };
   return {
     ...tracker,
     recentSamples: [...tracker.recentSamples.slice(0, -1), { ...lastSample, restPosition }],

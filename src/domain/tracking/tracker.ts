@@ -1,9 +1,14 @@
 import { mean } from 'd3-array';
 
 import { filterFix, INITIAL_FIX_FILTER, isReachable, type FixFilter } from './fixFilter';
-import { calculateImpliedSpeedMps, getReportedSpeedMps, type ValidFix } from './fixQuality';
-import { calculateDistanceM, type Position } from './geometry';
-import type { Fix } from './types';
+import {
+  calculateImpliedSpeedMps,
+  getReportedSpeedMps,
+  MIN_MOVING_SPEED_MPS,
+  type ValidFix,
+} from './fixQuality';
+import { calculateDistanceM } from './geometry';
+import type { Fix, TimedPosition } from './types';
 
 export const SPEED_WINDOW_MS = 5000;
 const MAX_REST_SPEED_MPS = 0.5;
@@ -20,7 +25,7 @@ export type Sample = ValidFix & {
   /** Distance since the tracker's first sample, which may precede the start of a recording. */
   odometerM: number;
   /** While the boat is at rest, the position from which distance is measured next. */
-  restPosition: Position | null;
+  restPosition: TimedPosition | null;
 };
 
 export type Tracker = {
@@ -39,14 +44,24 @@ function isAtRest(oldestSample: Sample, lastSample: Sample, fix: ValidFix): bool
   const reportedSpeedMps = getReportedSpeedMps(fix);
   if (reportedSpeedMps !== null) return reportedSpeedMps < MAX_REST_SPEED_MPS;
 
+  const impliedSpeedMps = calculateImpliedSpeedMps(lastSample, fix);
   // Android reports speedMps = 0 both at rest and when speed is unavailable.
   const hasStopped =
-    fix.speedMps === 0 && calculateImpliedSpeedMps(lastSample, fix) < lastSample.speedMps / 2;
-  return (
-    hasStopped ||
-    lastSample.restPosition !== null ||
-    calculateDistanceM(oldestSample, fix) < MAX_REST_DISPLACEMENT_M
-  );
+    impliedSpeedMps === 0 || (fix.speedMps === 0 && impliedSpeedMps < lastSample.speedMps / 2);
+  if (hasStopped || lastSample.restPosition !== null) return true;
+
+  // After a gap, the samples span too little time for a moving boat to reach the displacement.
+  const isMoving =
+    lastSample.odometerM > 0 && calculateImpliedSpeedMps(oldestSample, fix) >= MIN_MOVING_SPEED_MPS;
+  return !isMoving && calculateDistanceM(oldestSample, fix) < MAX_REST_DISPLACEMENT_M;
+}
+
+/** A provider can repeat a position while the boat moves on, so its first time is the true one. */
+function getFirstOccurrence(sample: Sample): TimedPosition {
+  const { restPosition } = sample;
+  return restPosition?.lat === sample.lat && restPosition.lon === sample.lon
+    ? restPosition
+    : sample;
 }
 
 function measureSample(recentSamples: Sample[], fix: ValidFix, nextFix?: ValidFix): Sample {
@@ -54,7 +69,7 @@ function measureSample(recentSamples: Sample[], fix: ValidFix, nextFix?: ValidFi
   const lastSample = recentSamples.at(-1);
   const reportedSpeedMps = getReportedSpeedMps(fix);
 
-  if (!oldestSample || !lastSample || !isReachable(lastSample, fix)) {
+  if (!oldestSample || !lastSample || !isReachable(getFirstOccurrence(lastSample), fix)) {
     // The first position, or a corrected one. A correction adds speed × time, not its length.
     const speedMps = reportedSpeedMps ?? calculateImpliedSpeedMps(fix, nextFix ?? fix);
     const odometerM = lastSample
@@ -63,14 +78,16 @@ function measureSample(recentSamples: Sample[], fix: ValidFix, nextFix?: ValidFi
     return { ...fix, speedMps, odometerM, restPosition: fix.speedMps === 0 ? fix : null };
   }
 
-  const origin = lastSample.restPosition ?? { lat: lastSample.lat, lon: lastSample.lon };
+  const { lat, lon, timeMs } = lastSample;
+  const origin = lastSample.restPosition ?? { lat, lon, timeMs };
   if (isAtRest(oldestSample, lastSample, fix)) {
     const speedMps = reportedSpeedMps ?? 0;
     return { ...fix, speedMps, odometerM: lastSample.odometerM, restPosition: origin };
   }
+  const speedOrigin = isReachable(lastSample, fix) ? lastSample : origin;
   return {
     ...fix,
-    speedMps: reportedSpeedMps ?? calculateImpliedSpeedMps(lastSample, fix),
+    speedMps: reportedSpeedMps ?? calculateImpliedSpeedMps(speedOrigin, fix),
     odometerM: lastSample.odometerM + calculateDistanceM(origin, fix),
     restPosition: null,
   };

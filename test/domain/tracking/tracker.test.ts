@@ -74,6 +74,39 @@ describe('distance', () => {
     );
   });
 
+  it.each([
+    { alongM: 0, acrossM: 30 },
+    { alongM: 30, acrossM: 0 },
+    { alongM: -30, acrossM: 0 },
+  ])('discards a first fix after a gap that is off by %j', ({ alongM, acrossM }) => {
+    const fixes = [
+      ...createSteadyFixes(10),
+      createFix(20, 0, getCoursePosition(80 + alongM, acrossM)),
+      ...createSteadyFixes(40).slice(21),
+    ];
+
+    expect(measureDistanceM(fixes)).toBeCloseTo(160);
+  });
+
+  it('bridges a gap in which the boat slowed once a second fix agrees', () => {
+    const fixes = [...createSteadyFixes(10), createFix(20, 55), createFix(21, 59)];
+
+    expect(measureDistanceM(fixes)).toBeCloseTo(59);
+  });
+
+  it.each([
+    [3, 0],
+    [3, -1],
+    [10, -1],
+  ])('loses none when a position repeats %i times with speedMps %i', (repeatCount, speedMps) => {
+    const fixes = range(31).map((second) => {
+      const isRepeat = second > 10 && second <= 10 + repeatCount;
+      return createFix(second, 6 * (isRepeat ? 10 : second), { speedMps });
+    });
+
+    expect(measureDistanceM(fixes)).toBeCloseTo(180);
+  });
+
   it.each([0, null, -1])('measures a moving boat whose speedMps is always %s', (speedMps) => {
     expect(measureDistanceM(createSteadyFixes(30, { speedMps }))).toBeCloseTo(120);
   });
@@ -112,6 +145,14 @@ describe('current speed', () => {
     const fixes = [...createSteadyFixes(10), createFix(11, 45, { speedMps: 5 })];
 
     expect(calculateCurrentSpeedMps(trackFixes(fixes))).toBeCloseTo(4.2);
+  });
+
+  it.each([0, -1])('is kept after a gap when speedMps is always %i', (speedMps) => {
+    const fixes = createSteadyFixes(22, { speedMps }).filter(
+      ({ timeMs }) => timeMs <= 10_000 || timeMs >= 20_000,
+    );
+
+    expect(calculateCurrentSpeedMps(trackFixes(fixes))).toBeCloseTo(4);
   });
 
   it.each([127, 0, -1, null, NaN])('uses the implied speed when speedMps is %s', (speedMps) => {
