@@ -1,4 +1,4 @@
-import { extent, greatest, mean, pairs, range, sum } from 'd3-array';
+import { extent, greatest, mean, median, pairs, range, sum } from 'd3-array';
 
 import { calculateSpeedMps } from '../../../utils/speed';
 import { calculateDistanceM, type Position } from '../../tracking/geometry';
@@ -35,11 +35,25 @@ function scoreStart(readings: readonly SpeedReading[], startMs: number): number 
   );
 }
 
+/** A running median of three removes a jump in position, and preserves an acceleration. */
+function removeSpikes(speedsMps: readonly number[]): number[] {
+  return speedsMps.map((speedMps, index) => {
+    const firstIndex = Math.max(0, index - 1);
+    const windowMps = speedsMps.slice(firstIndex, firstIndex + 3);
+    return windowMps.length < 3 ? speedMps : (median(windowMps) ?? speedMps);
+  });
+}
+
 /** Returns the start time that best fits `samples`, which lead from rest towards `destination`. */
 export function estimateStartMs(samples: readonly Sample[], destination: Position): number {
-  const positionReadings = pairs(samples, (from, to) => {
-    const advanceM = calculateDistanceM(from, destination) - calculateDistanceM(to, destination);
-    const speedMps = calculateSpeedMps(advanceM, to.timeMs - from.timeMs);
+  const speedsMps = removeSpikes(
+    pairs(samples, (from, to) => {
+      const advanceM = calculateDistanceM(from, destination) - calculateDistanceM(to, destination);
+      return calculateSpeedMps(advanceM, to.timeMs - from.timeMs);
+    }),
+  );
+  const positionReadings = pairs(samples).map(([from, to], index) => {
+    const speedMps = speedsMps[index] ?? 0;
     return { fromMs: from.timeMs, toMs: to.timeMs, speedMps, shortfallMps: speedMps - to.speedMps };
   });
   const isSpeedReliable = positionReadings.every(

@@ -59,6 +59,14 @@ describe('start time', () => {
     },
   );
 
+  it.each([55_000, 57_000])('ignores a fix at %i ms that is 6 m behind the boat', (outlierMs) => {
+    const fixes = createStartFixes(CLUB_KAYAK).map((fix) =>
+      fix.timeMs === outlierMs ? createFix(outlierMs / 1000, -6, { speedMps: 0.1 }) : fix,
+    );
+
+    expect(calculateStartErrorMs(fixes)).toBeLessThanOrEqual(300);
+  });
+
   it.each(DRIFTS)(
     'has a mean error under 0.3 s for a club paddler with GPS noise and drift %j',
     (drift) => {
