@@ -11,6 +11,8 @@ import { createTransition } from './transition';
 import type { Announcement, Transition } from './types';
 
 const PROLONGED_LOSS_MS = 60_000;
+/** An older fix can exceed `FIX_TIMEOUT_MS` before the next one arrives. */
+const MAX_CURRENT_FIX_AGE_MS = 3000;
 
 const GPS_LOST_ANNOUNCEMENT: Announcement = {
   text: 'GPS lost',
@@ -62,9 +64,13 @@ export function advanceSignal<State extends SignalState>(
   const lastFixMs = state.tracker.filter.lastAcceptedFix?.timeMs ?? state.createdMs;
   const signal = classifySignal(nowMs - lastFixMs);
   const isLost = signal !== 'available';
-  if (signal === state.signal && isLost === state.isLossAnnounced) return createTransition(state);
+  const isLossAnnounced =
+    isLost || (state.isLossAnnounced && nowMs - lastFixMs > MAX_CURRENT_FIX_AGE_MS);
+  if (signal === state.signal && isLossAnnounced === state.isLossAnnounced) {
+    return createTransition(state);
+  }
   return createTransition(
-    { ...state, signal, isLossAnnounced: isLost },
+    { ...state, signal, isLossAnnounced },
     isLost && !state.isLossAnnounced ? [GPS_LOST_ANNOUNCEMENT] : [],
   );
 }
