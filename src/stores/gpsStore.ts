@@ -134,8 +134,15 @@ export function createGpsStore({ location, clock, device }: Services): GpsStore 
     return updateAccess(location.getAccess());
   }
 
+  function handleForeground(): void {
+    // The monotonic clock stops during sleep, so fixes from before it can still seem current.
+    if (recordingListeners.size === 0) recentFixes = [];
+    updateStatus();
+    void refreshAccess();
+  }
+
   location.addListener(handleReadings);
-  device.addForegroundListener(refreshAccess);
+  device.addForegroundListener(handleForeground);
 
   return {
     ...store,

@@ -61,9 +61,10 @@ export function createRecorder<State, Event, Record extends StoredRecord>(
 
   function releaseResources(): void {
     cancelTick?.();
-    // The background task keeps a locked phone running until the last announcement has ended.
-    void announcements.waitUntilIdle().then(releaseGps);
-    void Promise.allSettled([writes.flushWrites()]).then(() => queryClient.invalidateQueries());
+    const lastWrite = Promise.allSettled([writes.flushWrites()]);
+    void lastWrite.then(() => queryClient.invalidateQueries());
+    // The background task keeps a locked phone running until it has finished writing and speaking.
+    void Promise.all([lastWrite, announcements.waitUntilIdle()]).then(releaseGps);
   }
 
   function applyEvent(event: Event | RecordingEvent): void {

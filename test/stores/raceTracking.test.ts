@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { selectProjectedMs } from '../../src/domain/race/live/selectors';
 import { createFix, createSteadyFixes } from '../fixtures/fixes';
 import { startStoreRace } from '../support/storeHarness';
@@ -86,4 +88,40 @@ it('does not report GPS loss for a stationary boat', async () => {
   );
 
   expect(voice.spokenLines).toEqual([]);
+});
+
+it('excludes the drift during a countdown when timers are suspended', async () => {
+  const { deliverFixes, getStoredRace } = await startStoreRace({
+    startMode: 'countdown30',
+    areTimersSuspended: true,
+  });
+
+  await deliverFixes([
+    ...range(30).map((second) => createFix(second, 0.3 * (second - 30), { speedMps: 0.3 })),
+    ...range(30, 285).map((second) => createFix(second, 4 * (second - 30))),
+  ]);
+
+  expect((await getStoredRace()).finishedMs).toBe(250_000);
+});
+
+it('keeps the background task until the finished race is written', async () => {
+  const { storage, location, deliverFixes } = await startStoreRace();
+  await deliverFixes(FIXES.slice(0, 250));
+  jest.spyOn(storage, 'runTransaction').mockReturnValue(new Promise(() => {}));
+
+  await deliverFixes(FIXES.slice(250));
+
+  expect(location.isBackgroundTaskEnabled).toBe(true);
+});
+
+it('reports no fix after the phone has slept for ten minutes without a recording', async () => {
+  const { stores, device, deliverFixes } = await startStoreRace();
+  await deliverFixes(FIXES.slice(0, 5));
+  stores.race.stopRecording();
+  await jest.advanceTimersByTimeAsync(0);
+
+  jest.setSystemTime(Date.now() + 600_000);
+  device.emitForeground();
+
+  expect(stores.gps.getState().status).toBe('noFix');
 });

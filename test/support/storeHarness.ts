@@ -18,6 +18,7 @@ export async function startStoreRace({
   profile = {},
   areTimersSuspended = false,
   setupDurationMs = 0,
+  startMode = 'tap',
   ...config
 }: HarnessOptions = {}) {
   const services = createFakeServices();
@@ -32,14 +33,14 @@ export async function startStoreRace({
     distanceM: 1000,
     boatClass: 'K1',
     targetMs: 260_000,
-    startMode: 'tap',
+    startMode,
     updateMode: 'distance',
     updateEvery: 250,
     announceSplits: false,
     paceSource: 'projection',
     ...config,
   });
-  stores.race.startArmedRace();
+  if (startMode === 'tap') stores.race.startArmedRace();
   const startMs = performance.now();
   await jest.advanceTimersByTimeAsync(0);
   services.voice.spokenLines = [];

@@ -1,6 +1,7 @@
 import { advanceSignal, applyFixToTracker } from '../../recording/signal';
 import { chainTransition, createTransition } from '../../recording/transition';
 import type { Transition } from '../../recording/types';
+import { discardRestDrift } from '../../tracking/restPosition';
 import type { Sample } from '../../tracking/tracker';
 import type { Fix } from '../../tracking/types';
 import type { PacingProfile } from '../forecast/pacingProfile';
@@ -19,8 +20,16 @@ function applySample(state: RaceState, sample: Sample): Transition<RaceState> {
   return isAwaitingMovement ? advanceMovementStart(state, sample) : recordSample(state, sample);
 }
 
+/** Tests whether the start lies between the last sample and `fix`. */
+function crossesStart({ startMs, startOdometerM }: RaceState, fix: Fix): boolean {
+  return startOdometerM === null && startMs !== null && startMs <= fix.timeMs;
+}
+
 function applyFix(previousState: RaceState, fix: Fix): Transition<RaceState> {
-  const { state: trackedState, samples } = applyFixToTracker(previousState, fix);
+  const tracker = crossesStart(previousState, fix)
+    ? discardRestDrift(previousState.tracker)
+    : previousState.tracker;
+  const { state: trackedState, samples } = applyFixToTracker({ ...previousState, tracker }, fix);
   let transition = advanceCountdown(trackedState, fix.timeMs);
   for (const sample of samples) {
     transition = chainTransition(transition, (state) => applySample(state, sample));

@@ -2,7 +2,6 @@ import { roundToDecimals } from '../../../utils/math';
 import { calculateCountdownSeconds, createCountdownAnnouncements } from '../../recording/countdown';
 import { createTransition } from '../../recording/transition';
 import type { Transition } from '../../recording/types';
-import { discardRestDrift } from '../../tracking/restPosition';
 import { calculatePlannedSplits } from '../forecast/pacingProfile';
 import { calculateQuarterTimesMs, classifyPacingPattern } from '../pacingPattern';
 import type { RaceRecord } from '../types';
@@ -41,9 +40,8 @@ export function startRace(state: RaceState, startMs: number): Transition<RaceSta
     markTimesMs: [],
     ...calculateTotals(state),
   };
-  const tracker = discardRestDrift(state.tracker);
   return createTransition(
-    { ...state, status: 'running', tracker, startMs, countdownSeconds: null, record },
+    { ...state, status: 'running', startMs, countdownSeconds: null, record },
     [{ text: 'Go', priority: 'immediate', haptic: 'start' }],
   );
 }
