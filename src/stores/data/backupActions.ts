@@ -12,12 +12,15 @@ const BACKUP_MIME_TYPE = 'application/octet-stream';
 
 export type BackupFile = { filePath: string; createdAt: number; counts: RecordCounts };
 
+/** No recording may be active. */
 export async function createBackupFile(
   stores: AppStores,
   onProgress: ProgressListener,
 ): Promise<BackupFile> {
   const { storage, clock } = stores.services;
   await flushRecorderWrites(stores);
+  // A failed deletion of an unsaved recording leaves it `running`, which a restore would refuse.
+  await storage.recoverInterruptedRecordings();
   const createdAt = clock.getEpochMs();
   const { filePath, result: counts } = await writeExportFile(stores.services, {
     fileName: buildBackupFileName(createdAt),
