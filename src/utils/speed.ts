@@ -1,3 +1,4 @@
+import { roundToDecimals } from './math';
 import { MISSING_VALUE } from './text';
 import { formatRaceTime } from './time';
 
@@ -32,9 +33,9 @@ export function formatSpeed(speedMps: number | null, units: SpeedUnits): string 
   if (speedMps === null) return MISSING_VALUE;
   switch (units) {
     case 'mps':
-      return speedMps.toFixed(1);
+      return roundToDecimals(speedMps, 1).toFixed(1);
     case 'kmh':
-      return (speedMps * KMH_PER_MPS).toFixed(1);
+      return roundToDecimals(speedMps * KMH_PER_MPS, 1).toFixed(1);
     case 'per500':
       return speedMps < MIN_PACE_SPEED_MPS
         ? MISSING_VALUE

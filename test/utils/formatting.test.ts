@@ -66,6 +66,7 @@ it.each([
   [4, 'per500', '2:05.0'],
   [0, 'per500', '—'],
   [null, 'kmh', '—'],
+  [4.35, 'mps', '4.4'],
 ] as const)('formatSpeed formats %s m/s in %s as %s', (speedMps, units, expected) => {
   expect(formatSpeed(speedMps, units)).toBe(expected);
 });

@@ -4,9 +4,9 @@ const MAX_OFFICIAL_MS = 3_599_999;
 
 // Minutes, an optional colon, two digits of seconds, and optional decimals.
 const TIME_PATTERN = /^(?:(\d{1,3}):|(\d{0,2}))(\d\d)(?:[.,](\d*))?$/;
-// A numeric keypad has no colon, so a point may separate minutes: 1.45.32 or 4.20. This is
-// unambiguous below 30 minutes, because the same digits read as seconds are below MIN_TIME_MS.
-const DOTTED_MINUTES_PATTERN = /^([0-2]?\d)[.,](?=\d\d(?:[.,]|$))/;
+// A numeric keypad has no colon, so a point may separate minutes: 1.45.32 or 4.20. A single point
+// does so only below 30 minutes, where the same digits read as seconds are below MIN_TIME_MS.
+const DOTTED_MINUTES_PATTERN = /^(\d\d(?=[.,]\d\d[.,])|[0-2]?\d)[.,](?=\d\d(?:[.,]|$))/;
 
 /** `timeMs` is null for empty text. `error` is shown to the user. */
 export type TimeEntry =
