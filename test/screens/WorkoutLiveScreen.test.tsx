@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as AppTextModule from '../../src/components/ui/AppText';
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -193,4 +193,14 @@ describe('controls', () => {
 
     expect(screen.getByRole('button', { name: 'Skip' })).toBeEnabled();
   });
+});
+
+it('replaces the ring with a bar in a frame 150 points high', async () => {
+  await startWorkout();
+
+  fireEvent(screen.getByRole('timer'), 'layout', {
+    nativeEvent: { layout: { width: 288, height: 150 } },
+  });
+
+  expect(screen.getByRole('progressbar', { name: 'Step remaining' })).toBeOnTheScreen();
 });

@@ -18,7 +18,13 @@ type FittedNumberProps = {
   tone?: TextTone;
   align?: 'left' | 'center';
   maxSize?: number;
+  /** Reserves the width of this text, so that a shorter `text` keeps the same size. */
+  reservedText?: string;
 };
+
+function estimateWidthEm(text: string): number {
+  return sum(text, (character) => (/[.:]/.test(character) ? PUNCTUATION_WIDTH_EM : DIGIT_WIDTH_EM));
+}
 
 /** Displays `text` at the largest size that fits the free space of its parent. */
 export function FittedNumber({
@@ -26,11 +32,10 @@ export function FittedNumber({
   tone,
   align = 'center',
   maxSize = 190,
+  reservedText = '',
 }: FittedNumberProps): ReactNode {
   const { width, height, onLayout } = useLayoutSize({ width: 120, height: 40 });
-  const widthEm = sum(text, (character) =>
-    /[.:]/.test(character) ? PUNCTUATION_WIDTH_EM : DIGIT_WIDTH_EM,
-  );
+  const widthEm = Math.max(estimateWidthEm(text), estimateWidthEm(reservedText));
   const size = Math.floor(Math.min(maxSize, height / DIGIT_HEIGHT_EM, width / widthEm));
   const transform = [{ translateY: -size * DIGIT_OFFSET_EM }];
   return (

@@ -15,7 +15,7 @@ export const PAGES: Record<PageName, PageContent> = {
   welcome: {
     accent: 'blue',
     overline: 'Welcome to Splitwater',
-    title: 'Know your finish before the line',
+    title: 'Know your finish\nbefore the line',
     bullets: [
       {
         icon: 'volume-high-outline',

@@ -6,6 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 import type { Accent } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { MIN_TARGET_SIZE, RADII } from '../../theme/layout';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -25,7 +26,13 @@ export function Banner({ icon, message, accent = 'amber', action }: BannerProps)
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: colors.accents[accent].solid }]}>
       {hasIcon && <Icon name={icon} tone="onSolid" />}
-      <AppText role="alert" variant="bodyStrong" tone="onSolid" style={styles.message}>
+      <AppText
+        role="alert"
+        variant="bodyStrong"
+        tone="onSolid"
+        maxFontSizeMultiplier={action ? maxLineScale : MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 13,
+    paddingHorizontal: 14,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
   },

@@ -46,7 +46,7 @@ export function StatusPanel({ accent, icon, title, value, caption }: StatusPanel
           {title}
         </AppText>
       </Row>
-      <FittedNumber text={value} tone="onSolid" maxSize={160} />
+      <FittedNumber text={value} tone="onSolid" reservedText="+00.0" />
       <AppText
         variant={isShort ? 'control' : 'row'}
         tone="onSolid"

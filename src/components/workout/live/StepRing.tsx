@@ -48,7 +48,7 @@ function usePhase({ type }: WorkoutStep): Phase {
 
 /** Shows what is left of `step`, as large as the free space of the screen allows. */
 export function StepRing({ step }: { step: WorkoutStep }): ReactNode {
-  const { width, height, onLayout } = useLayoutSize({ width: 160, height: 160 });
+  const { width, height, onLayout } = useLayoutSize({ width: 300, height: 300 });
   const { label, accent } = usePhase(step);
   const size = Math.floor(Math.min(width, height));
   const unit = step.mode === 'time' ? 'left' : 'metres left';
