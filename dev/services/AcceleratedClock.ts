@@ -1,4 +1,9 @@
+import { min } from 'd3-array';
+
 import type { Clock } from '../../src/services/clock/Clock';
+
+/** Accelerated time waits for an overdue timer, or one slow frame would be a loss of signal. */
+const MAX_TIMER_DELAY_MS = 1000;
 
 type Timer = {
   deadlineMs: number;
@@ -24,7 +29,11 @@ export class AcceleratedClock implements Clock {
   }
 
   getMonotonicMs(): number {
-    return this.origin.simulatedMs + (performance.now() - this.origin.realMs) * this.timeScale;
+    const { simulatedMs, realMs } = this.origin;
+    const scaledMs = simulatedMs + (performance.now() - realMs) * this.timeScale;
+    if (this.timeScale <= 1) return scaledMs;
+    const nextDeadlineMs = min(this.timers, (timer) => timer.deadlineMs) ?? Infinity;
+    return Math.min(scaledMs, nextDeadlineMs + MAX_TIMER_DELAY_MS);
   }
 
   scheduleTimeout(callback: () => void, delayMs: number): () => void {
