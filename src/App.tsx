@@ -26,6 +26,7 @@ import { FONT_ASSETS } from './theme/typography';
 export function App({ services }: { services: Services }): ReactNode {
   const stores = getAppStores(services);
   const themeMode = useStore(stores.profile, (profile) => profile.themeMode);
+  useEffect(() => services.device.setThemeMode(themeMode), [services, themeMode]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

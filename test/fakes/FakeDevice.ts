@@ -8,7 +8,9 @@ export class FakeDevice implements Device {
   haptics: HapticCue[] = [];
   isKeptAwake = false;
   createId = randomUUID;
+  setThemeMode = jest.fn();
   openSystemSettings = jest.fn();
+  openLocationSettings = jest.fn();
 
   private readonly foregroundListeners = new Set<() => void>();
 

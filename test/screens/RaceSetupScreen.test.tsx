@@ -24,6 +24,14 @@ describe('location', () => {
     expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   });
 
+  it('opens the location settings when access is servicesOff', async () => {
+    const { device } = await openSetupWithAccess('servicesOff');
+
+    await pressButton('Open settings');
+
+    expect(device.openLocationSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('warns that the app must stay open when access is whileUsing', async () => {
     await openSetupWithAccess('whileUsing');
 

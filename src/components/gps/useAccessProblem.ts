@@ -30,6 +30,7 @@ export function useAccessProblem(): AccessProblem | null {
   const access = useGpsState((state) => state.access);
   if (access === null || allowsRecording(access)) return null;
 
+  const { openLocationSettings, openSystemSettings } = services.device;
   const action: ButtonProps =
     access === 'undetermined'
       ? {
@@ -40,7 +41,7 @@ export function useAccessProblem(): AccessProblem | null {
       : {
           label: 'Open settings',
           icon: 'settings-outline',
-          onPress: services.device.openSystemSettings,
+          onPress: access === 'servicesOff' ? openLocationSettings : openSystemSettings,
         };
   return { ...PROBLEM_TEXTS[access], action };
 }

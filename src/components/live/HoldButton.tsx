@@ -41,6 +41,7 @@ export function HoldButton({ label, onComplete, isCompact = false }: HoldButtonP
     .runOnJS(true)
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(MAX_FINGER_TRAVEL)
+    .shouldCancelWhenOutside(false)
     .onBegin(() => progress.set(withTiming(1, PROGRESS_TIMING)))
     .onStart(() => onComplete())
     .onFinalize(() => progress.set(withTiming(0, { duration: 150 })));
@@ -53,6 +54,7 @@ export function HoldButton({ label, onComplete, isCompact = false }: HoldButtonP
         aria-label={label}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => onComplete()}
+        onAccessibilityTap={() => onComplete()}
         style={[
           styles.button,
           isCompact ? styles.compact : styles.wide,

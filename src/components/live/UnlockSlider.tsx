@@ -40,6 +40,7 @@ export function UnlockSlider({ onUnlock }: { onUnlock: () => void }): ReactNode 
       aria-label="Slide to unlock"
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onUnlock}
+      onAccessibilityTap={onUnlock}
       onLayout={onLayout}
       style={[styles.track, { backgroundColor: colors.accents.slate.tint }]}
     >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import type { Accent, Colors } from '../../theme/colors';
@@ -30,6 +30,16 @@ export function getToneColor(colors: Colors, tone: TextTone): string {
   }
 }
 
+/** iOS does not shrink `lineHeight` with fitted text, and Android does not cap its scaling. */
+function needsNaturalLineHeight({
+  adjustsFontSizeToFit = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+}: TextProps): boolean {
+  const isCapped = PixelRatio.getFontScale() > (maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  return adjustsFontSizeToFit || (allowFontScaling && isCapped);
+}
+
 export function AppText({
   variant = 'body',
   tone = 'default',
@@ -47,6 +57,7 @@ export function AppText({
         { color: getToneColor(colors, tone), textAlign: align },
         isTabular && styles.tabular,
         style,
+        needsNaturalLineHeight(textProps) && { lineHeight: undefined },
       ]}
       {...textProps}
     />

@@ -26,7 +26,7 @@ export function ChipGroup<Value>({
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroll, { marginHorizontal: -parentPadding }]}

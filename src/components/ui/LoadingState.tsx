@@ -8,7 +8,11 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accents.blue.fill} />
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        size="large"
+        color={colors.accents.blue.fill}
+      />
       {message !== undefined && <AppText tone="secondary">{message}</AppText>}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -16,13 +16,17 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.track, true: colors.primary }}
           thumbColor={colors.onSolid}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+// On iOS, Switch defaults to alignSelf: 'flex-start'.
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });

@@ -2,13 +2,14 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 
 import type { HapticCue } from '../../domain/recording/types';
 import { createSerialQueue } from '../serialQueue';
 import type { Device } from './Device';
 
 const KEEP_AWAKE_TAG = 'live-screen';
+const LOCATION_SETTINGS_INTENT = 'android.settings.LOCATION_SOURCE_SETTINGS';
 
 const HAPTIC_EFFECTS: Record<HapticCue, () => Promise<void>> = {
   countdown: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -35,7 +36,14 @@ export const expoDevice: Device = {
   createId: randomUUID,
   playHaptic: (cue) => ignoreRejection(HAPTIC_EFFECTS[cue]()),
   setKeepAwake: (isEnabled) => ignoreRejection(enqueueTask(() => applyKeepAwake(isEnabled))),
+  setThemeMode: (mode) => Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
   openSystemSettings: () => ignoreRejection(Linking.openSettings()),
+  openLocationSettings: () =>
+    ignoreRejection(
+      Platform.OS === 'android'
+        ? Linking.sendIntent(LOCATION_SETTINGS_INTENT)
+        : Linking.openSettings(),
+    ),
 
   addForegroundListener(listener) {
     const subscription = AppState.addEventListener('change', (appState) => {

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 
 import { expoDevice } from '../../../src/services/device/expoDevice';
 import { mockAppState } from '../mockAppState';
@@ -77,4 +77,24 @@ it('does not call a removed foreground listener', () => {
   setAppState('active');
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('applies themeMode %s as the native colour scheme %s', (themeMode, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  expoDevice.setThemeMode(themeMode);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+});
+
+it("opens the system's location switch on Android", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+
+  expoDevice.openLocationSettings();
+
+  expect(sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
 });
