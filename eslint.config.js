@@ -17,7 +17,7 @@ const TOOLING_IMPORTS = {
   message: 'Production code must not import from dev/, test/ or e2e/.',
 };
 const FRAMEWORK_IMPORTS = {
-  regex: '^(react|expo|@expo|@react|zustand)',
+  regex: '^(react|expo|@expo|@react|zustand)|/theme/(?!colors)',
   message: 'domain/ and utils/ must not import React, React Native or Expo.',
 };
 
