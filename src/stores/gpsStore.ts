@@ -6,12 +6,8 @@ import {
   isValidFix,
   type ValidFix,
 } from '../domain/tracking/fixQuality';
-import {
-  createTimeline,
-  getTimelineMs,
-  mapReadings,
-  type ClockReading,
-} from '../domain/tracking/timeline';
+import { mapReadings } from '../domain/tracking/mapReadings';
+import { createTimeline, getTimelineMs, type ClockReading } from '../domain/tracking/timeline';
 import type { Fix, GpsStatus, LocationReading } from '../domain/tracking/types';
 import { allowsRecording, type LocationAccess } from '../services/location/LocationSource';
 import type { Services } from '../services/Services';

@@ -1,4 +1,5 @@
 import { FIX_TIMEOUT_MS } from '../tracking/fixQuality';
+import { discardRestDrift } from '../tracking/restPosition';
 import {
   advanceTracker,
   calculateCurrentSpeedMps,
@@ -46,12 +47,17 @@ function classifySignal(gapMs: number): SignalStatus {
   return gapMs > FIX_TIMEOUT_MS ? 'lost' : 'available';
 }
 
-/** Returns the samples that `fix` produces. Any sample ends a loss of signal. */
+/**
+ * Returns the samples that `fix` produces. Any sample ends a loss of signal. `crossesBoundary`
+ * means that a measured interval began after the last sample, so earlier drift is discarded.
+ */
 export function applyFixToTracker<State extends SignalState>(
   state: State,
   fix: Fix,
+  crossesBoundary: boolean,
 ): { state: State; samples: Sample[] } {
-  const { tracker, samples } = advanceTracker(state.tracker, fix);
+  const previousTracker = crossesBoundary ? discardRestDrift(state.tracker) : state.tracker;
+  const { tracker, samples } = advanceTracker(previousTracker, fix);
   const signal = samples.length > 0 ? 'available' : state.signal;
   return { state: { ...state, tracker, signal }, samples };
 }

@@ -1,7 +1,6 @@
 import { advanceSignal, applyFixToTracker } from '../../recording/signal';
 import { chainTransition, createTransition } from '../../recording/transition';
 import type { Transition } from '../../recording/types';
-import { discardRestDrift } from '../../tracking/restPosition';
 import type { Sample } from '../../tracking/tracker';
 import type { Fix } from '../../tracking/types';
 import type { PacingProfile } from '../forecast/pacingProfile';
@@ -26,10 +25,11 @@ function crossesStart({ startMs, startOdometerM }: RaceState, fix: Fix): boolean
 }
 
 function applyFix(previousState: RaceState, fix: Fix): Transition<RaceState> {
-  const tracker = crossesStart(previousState, fix)
-    ? discardRestDrift(previousState.tracker)
-    : previousState.tracker;
-  const { state: trackedState, samples } = applyFixToTracker({ ...previousState, tracker }, fix);
+  const { state: trackedState, samples } = applyFixToTracker(
+    previousState,
+    fix,
+    crossesStart(previousState, fix),
+  );
   let transition = advanceCountdown(trackedState, fix.timeMs);
   for (const sample of samples) {
     transition = chainTransition(transition, (state) => applySample(state, sample));

@@ -1,7 +1,6 @@
 import { applyFixToTracker } from '../../recording/signal';
 import { chainTransition, createTransition } from '../../recording/transition';
 import type { Transition } from '../../recording/types';
-import { discardRestDrift } from '../../tracking/restPosition';
 import type { Sample } from '../../tracking/tracker';
 import { createTrackPoint } from '../../tracking/trackPoint';
 import type { Fix } from '../../tracking/types';
@@ -34,11 +33,11 @@ function recordSample(previousState: WorkoutState, sample: Sample): Transition<W
 
 /** Converts `fix` to track points, and measures the step ends that they pass. */
 export function recordFix(previousState: WorkoutState, fix: Fix): Transition<WorkoutState> {
-  // Drift during a pause or a rest must not count towards the effort that follows it.
-  const tracker = crossesBoundary(previousState, fix)
-    ? discardRestDrift(previousState.tracker)
-    : previousState.tracker;
-  const { state: trackedState, samples } = applyFixToTracker({ ...previousState, tracker }, fix);
+  const { state: trackedState, samples } = applyFixToTracker(
+    previousState,
+    fix,
+    crossesBoundary(previousState, fix),
+  );
 
   let transition = createTransition<WorkoutState>(trackedState);
   for (const sample of samples) {

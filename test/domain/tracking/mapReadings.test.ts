@@ -1,6 +1,7 @@
 import { range, sort } from 'd3-array';
 
-import { createTimeline, getTimelineMs, mapReadings } from '../../../src/domain/tracking/timeline';
+import { mapReadings } from '../../../src/domain/tracking/mapReadings';
+import { createTimeline, getTimelineMs } from '../../../src/domain/tracking/timeline';
 import type { Fix } from '../../../src/domain/tracking/types';
 import { createFix } from '../../fixtures/fixes';
 
