@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { createBackupFile, shareBackupFile, type BackupFile } from '../stores/data/backupActions';
+import { ignoreRejection } from '../utils/promise';
 import { useAction, type Action } from './useAction';
 import { useProgress } from './useProgress';
 import { useStores } from './useStores';
@@ -32,8 +33,7 @@ export function useBackupFlow(onEnd: () => void): BackupFlow {
 
   function discardBackup(): void {
     // If this deletion fails, the next backup replaces the file.
-    if (backupFile)
-      void Promise.allSettled([stores.services.documents.deleteFile(backupFile.filePath)]);
+    if (backupFile) void ignoreRejection(stores.services.documents.deleteFile(backupFile.filePath));
     onEnd();
   }
 

@@ -6,26 +6,21 @@ import {
 
 import type { Race, RaceDistanceM } from '../domain/race/types';
 import type { WorkoutSession } from '../domain/workout/types';
-import type { Storage } from '../services/storage/Storage';
-import {
-  getNextCursor,
-  loadRacePage,
-  loadSessionPage,
-  type PageCursor,
-} from '../stores/queries/historyPages';
+import type { PageKey, Storage } from '../services/storage/Storage';
+import { getNextPageKey, loadRacePage, loadSessionPage } from '../stores/queries/historyPages';
 import { useServices } from './useStores';
 
 /** `data` is the concatenation of the loaded pages. */
-function usePagedQuery<Item extends PageCursor>(
+function usePagedQuery<Item extends PageKey>(
   queryKey: QueryKey,
-  loadPage: (storage: Storage, before?: PageCursor) => Promise<Item[]>,
+  loadPage: (storage: Storage, before?: PageKey) => Promise<Item[]>,
 ): UseInfiniteQueryResult<Item[]> {
   const { storage } = useServices();
-  return useInfiniteQuery<Item[], Error, Item[], QueryKey, PageCursor | undefined>({
+  return useInfiniteQuery<Item[], Error, Item[], QueryKey, PageKey | undefined>({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(storage, pageParam),
     initialPageParam: undefined,
-    getNextPageParam: getNextCursor,
+    getNextPageParam: getNextPageKey,
     select: ({ pages }) => pages.flat(),
   });
 }

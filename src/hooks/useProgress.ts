@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { ProgressListener } from '../services/backup/ProgressListener';
+import { useKeepAwake } from './useKeepAwake';
 import { useServices } from './useStores';
 
 const YIELD_INTERVAL_MS = 100;
@@ -12,19 +13,18 @@ export class CancellationError extends Error {}
  * event loop, and rejects with `CancellationError` once the calling component has unmounted.
  */
 export function useProgress(): { fraction: number; reportProgress: ProgressListener } {
-  const { clock, device } = useServices();
+  const { clock } = useServices();
   const [fraction, setFraction] = useState(0);
   const isMountedRef = useRef(true);
   const nextYieldMsRef = useRef(0);
+  useKeepAwake();
 
   useEffect(() => {
     isMountedRef.current = true;
-    device.setKeepAwake(true);
     return () => {
       isMountedRef.current = false;
-      device.setKeepAwake(false);
     };
-  }, [device]);
+  }, []);
 
   async function reportProgress(nextFraction: number): Promise<void> {
     if (nextFraction === 0) {

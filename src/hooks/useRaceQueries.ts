@@ -1,14 +1,13 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Race, RaceCategory, RaceRecord } from '../domain/race/types';
+import type { RaceChanges } from '../services/storage/Storage';
 import { loadRaceSummary, type RaceSummary } from '../stores/queries/raceSummary';
 import { loadSelectedTrend, type SelectedTrend } from '../stores/queries/trendSummary';
 import { useStorageAction, type Action } from './useAction';
 import { useProfile } from './useProfile';
 import { useStorageQuery } from './useStorageQuery';
 import { useServices, useStores } from './useStores';
-
-type RaceChanges = Partial<Pick<Race, 'notes' | 'officialMs'>>;
 
 /** Reads a race from memory while its write is pending, otherwise from the storage. */
 export function useRaceSummary(raceId: string): UseQueryResult<RaceSummary | null> {

@@ -14,17 +14,20 @@ import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
 import { formatCategory } from '../domain/race/labels';
 import { isRaceActive } from '../domain/race/live/raceState';
+import { selectIsGpsLost } from '../domain/recording/signal';
 import { useLiveScreen } from '../hooks/useLiveScreen';
 import { useRaceState } from '../hooks/useRaceState';
 import { useStores } from '../hooks/useStores';
 import type { RootScreenProps } from '../navigation/routes';
 import { SPACING } from '../theme/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 
 export function RaceLiveScreen({ navigation }: RootScreenProps<'RaceLive'>): ReactNode {
   const { race } = useStores();
   const config = useRaceState((state) => state.config);
   const status = useRaceState((state) => state.status);
-  const signal = useRaceState((state) => state.signal);
+  const isGpsLost = useRaceState(selectIsGpsLost);
+  const isLossProlonged = useRaceState((state) => state.signal === 'prolongedLoss');
   const [isLocked, setIsLocked] = useState(false);
   useLiveScreen(useRaceState(isRaceActive));
 
@@ -45,7 +48,7 @@ export function RaceLiveScreen({ navigation }: RootScreenProps<'RaceLive'>): Rea
       gutter={SPACING.liveGutter}
       header={
         <Row justify="space-between">
-          <AppText role="heading" variant="toolbar" maxFontSizeMultiplier={1.15}>
+          <AppText role="heading" variant="toolbar" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {formatCategory(config)}
           </AppText>
           <GpsStatusPill />
@@ -60,7 +63,7 @@ export function RaceLiveScreen({ navigation }: RootScreenProps<'RaceLive'>): Rea
         </LockableControls>
       }
     >
-      <LiveWarning isGpsLost={signal !== 'available'} isLocked={isLocked} />
+      <LiveWarning isGpsLost={isGpsLost} isLocked={isLocked} />
       {hasStarted ? (
         <>
           <PacePanels />
@@ -70,7 +73,7 @@ export function RaceLiveScreen({ navigation }: RootScreenProps<'RaceLive'>): Rea
       ) : (
         <ArmedPanel isLocked={isLocked} />
       )}
-      {status === 'running' && signal === 'prolongedLoss' && <AbortPrompt isLocked={isLocked} />}
+      {status === 'running' && isLossProlonged && <AbortPrompt isLocked={isLocked} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { NotFoundState } from '../components/NotFoundState';
 import { RaceSummaryContent } from '../components/race/summary/RaceSummaryContent';
-import { Button } from '../components/ui/Button';
+import { ExportPdfButton } from '../components/report/ExportPdfButton';
 import { QueryContent } from '../components/ui/QueryContent';
 import { Screen } from '../components/ui/Screen';
 import { Toolbar } from '../components/ui/Toolbar';
@@ -10,25 +10,15 @@ import { formatCategory } from '../domain/race/labels';
 import { useRaceSummary } from '../hooks/useRaceQueries';
 import type { RootScreenProps } from '../navigation/routes';
 
-export function RaceSummaryScreen({
-  navigation,
-  route,
-}: RootScreenProps<'RaceSummary'>): ReactNode {
+export function RaceSummaryScreen({ route }: RootScreenProps<'RaceSummary'>): ReactNode {
   const { raceId } = route.params;
   const summaryQuery = useRaceSummary(raceId);
   const race = summaryQuery.data?.race;
 
-  const exportButton = (
-    <Button
-      label="Export PDF"
-      icon="document-text-outline"
-      onPress={() => navigation.navigate('ReportPreview', { subject: { type: 'race', raceId } })}
-    />
-  );
   return (
     <Screen
       header={<Toolbar title={race ? formatCategory(race) : 'Race'} />}
-      footer={race && exportButton}
+      footer={race && <ExportPdfButton subject={{ type: 'race', raceId }} />}
     >
       <QueryContent query={summaryQuery} subject="this race">
         {(summary) =>

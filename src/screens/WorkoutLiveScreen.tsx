@@ -10,6 +10,7 @@ import { StepRing } from '../components/workout/live/StepRing';
 import { WorkoutControls } from '../components/workout/live/WorkoutControls';
 import { WorkoutHeader } from '../components/workout/live/WorkoutHeader';
 import { WorkoutMetrics } from '../components/workout/live/WorkoutMetrics';
+import { selectIsGpsLost } from '../domain/recording/signal';
 import { selectCurrentStep } from '../domain/workout/live/selectors';
 import { isWorkoutActive } from '../domain/workout/live/workoutState';
 import { useLiveScreen } from '../hooks/useLiveScreen';
@@ -20,7 +21,7 @@ import { SPACING } from '../theme/layout';
 export function WorkoutLiveScreen({ navigation }: RootScreenProps<'WorkoutLive'>): ReactNode {
   const sessionId = useWorkoutState((workout) => workout.config.id);
   const status = useWorkoutState((workout) => workout.status);
-  const isGpsLost = useWorkoutState((workout) => workout.signal !== 'available');
+  const isGpsLost = useWorkoutState(selectIsGpsLost);
   const isActive = useWorkoutState(isWorkoutActive);
   const step = useWorkoutState(selectCurrentStep);
   const [isLocked, setIsLocked] = useState(false);

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ExportGpxButton } from '../components/data/ExportGpxButton';
 import { Disclaimer } from '../components/Disclaimer';
 import { NotFoundState } from '../components/NotFoundState';
+import { ExportPdfButton } from '../components/report/ExportPdfButton';
 import { DeleteRecordingButton } from '../components/summary/DeleteRecordingButton';
 import { UnsavedBanner } from '../components/summary/UnsavedBanner';
-import { Button } from '../components/ui/Button';
 import { QueryContent } from '../components/ui/QueryContent';
 import { Screen } from '../components/ui/Screen';
 import { Toolbar } from '../components/ui/Toolbar';
@@ -19,25 +19,14 @@ import { useSessionSummary } from '../hooks/useSessionSummary';
 import { useStores } from '../hooks/useStores';
 import type { RootScreenProps } from '../navigation/routes';
 
-export function WorkoutSummaryScreen({
-  navigation,
-  route,
-}: RootScreenProps<'WorkoutSummary'>): ReactNode {
+export function WorkoutSummaryScreen({ route }: RootScreenProps<'WorkoutSummary'>): ReactNode {
   const { sessionId } = route.params;
   const query = useSessionSummary(sessionId);
-
-  function openReport(): void {
-    navigation.navigate('ReportPreview', { subject: { type: 'session', sessionId } });
-  }
 
   return (
     <Screen
       header={<Toolbar title="Workout summary" />}
-      footer={
-        query.data && (
-          <Button label="Export PDF" icon="document-text-outline" onPress={openReport} />
-        )
-      }
+      footer={query.data && <ExportPdfButton subject={{ type: 'session', sessionId }} />}
     >
       <QueryContent query={query} subject="this workout">
         {(summary) => <SummaryContent summary={summary} />}

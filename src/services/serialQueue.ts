@@ -1,11 +1,13 @@
+import { ignoreRejection } from '../utils/promise';
+
 type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that starts each task after all earlier tasks have settled. */
 export function createSerialQueue(): SerialQueue {
-  let previousTask: Promise<unknown> = Promise.resolve();
+  let previousTask = Promise.resolve();
   return (task) => {
     const result = previousTask.then(() => task());
-    previousTask = Promise.allSettled([result]);
+    previousTask = ignoreRejection(result);
     return result;
   };
 }

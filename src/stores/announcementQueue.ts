@@ -1,5 +1,6 @@
 import type { Announcement } from '../domain/recording/types';
 import type { Services } from '../services/Services';
+import { ignoreRejection } from '../utils/promise';
 import type { ProfileStore } from './profileStore';
 
 const BASE_TIMEOUT_MS = 3000;
@@ -41,14 +42,14 @@ export function createAnnouncementQueue(
     preparation?: Promise<void>,
   ): Promise<void> {
     // If the preparation fails, the platform still speaks on its default route.
-    await Promise.allSettled([preparation]);
+    await ignoreRejection(preparation);
     if (currentUtterance === utterance) await voice.speakText(utterance.announcement.text, rate);
   }
 
   async function releaseSession(preparation?: Promise<void>): Promise<void> {
-    await Promise.allSettled([preparation]);
+    await ignoreRejection(preparation);
     // iOS rejects deactivation during an interruption, which has already released the session.
-    if (!currentUtterance) await Promise.allSettled([voice.setSessionActive(false)]);
+    if (!currentUtterance) await ignoreRejection(voice.setSessionActive(false));
   }
 
   /** `preparation` is the session activation or the stop that must settle first. */

@@ -8,6 +8,7 @@ import {
   type RaceState,
 } from '../domain/race/live/raceState';
 import type { RaceCategory, RaceRecord } from '../domain/race/types';
+import { ignoreRejection } from '../utils/promise';
 import { loadPacingProfile } from './queries/pacingProfile';
 import { createRecorder, type Recorder, type RecorderDependencies } from './recorder';
 
@@ -41,7 +42,7 @@ export function createRaceStore(dependencies: RecorderDependencies): RaceStore {
         createRaceState({ ...config, id, pacingProfile }, nowMs, epochMs),
       );
       // If the history cannot be read, the race keeps the default profile.
-      void Promise.allSettled([applyOwnProfile(id, config)]);
+      void ignoreRejection(applyOwnProfile(id, config));
     },
 
     startArmedRace: () => recorder.dispatchEvent((nowMs) => ({ type: 'start', nowMs })),

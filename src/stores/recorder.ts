@@ -5,6 +5,7 @@ import type { RecordingEvent, Transition } from '../domain/recording/types';
 import type { Fix } from '../domain/tracking/types';
 import type { Services } from '../services/Services';
 import type { Repositories } from '../services/storage/Storage';
+import { ignoreRejection } from '../utils/promise';
 import type { AnnouncementQueue } from './announcementQueue';
 import type { GpsStore } from './gpsStore';
 import { showErrorToast } from './toasts';
@@ -18,21 +19,21 @@ export type RecorderDependencies = {
 };
 
 /** The rules of one kind of recording. */
-export type RecordingRules<State, Event, Record> = {
+export type RecordingRules<State, Event, Entity> = {
   tickIntervalMs: number;
   advanceState(state: State, event: Event | RecordingEvent): Transition<State>;
   isActive(state: State): boolean;
   /** Returns what to store, or null if there is nothing yet. A new object triggers a write. */
-  selectRecord(state: State): Record | null;
-  saveRecord(repositories: Repositories, record: Record): Promise<void>;
+  selectRecord(state: State): Entity | null;
+  saveRecord(repositories: Repositories, record: Entity): Promise<void>;
 };
 
 /** `recording` is the active recording or the last one. `nowMs` is the time of the last tick. */
 export type RecorderState<State> = { recording: State | null; nowMs: number };
 
 /** Connects a recording's rules to the GPS, the clock, the voice and the storage. */
-export type Recorder<State, Event, Record extends StoredRecord> = StoreApi<RecorderState<State>> & {
-  writes: WriteQueue<Record>;
+export type Recorder<State, Event, Entity extends StoredRecord> = StoreApi<RecorderState<State>> & {
+  writes: WriteQueue<Entity>;
   isRecording(): boolean;
   /** Does nothing while a recording is active. */
   beginRecording(createState: (nowMs: number, epochMs: number) => State): void;
@@ -41,10 +42,10 @@ export type Recorder<State, Event, Record extends StoredRecord> = StoreApi<Recor
   stopRecording(): void;
 };
 
-export function createRecorder<State, Event, Record extends StoredRecord>(
+export function createRecorder<State, Event, Entity extends StoredRecord>(
   { services, gps, announcements, queryClient }: RecorderDependencies,
-  rules: RecordingRules<State, Event, Record>,
-): Recorder<State, Event, Record> {
+  rules: RecordingRules<State, Event, Entity>,
+): Recorder<State, Event, Entity> {
   const store = createStore<RecorderState<State>>(() => ({ recording: null, nowMs: 0 }));
   const writes = createWriteQueue(services, {
     saveRecord: rules.saveRecord,
@@ -61,7 +62,7 @@ export function createRecorder<State, Event, Record extends StoredRecord>(
 
   function releaseResources(): void {
     cancelTick?.();
-    const lastWrite = Promise.allSettled([writes.flushWrites()]);
+    const lastWrite = ignoreRejection(writes.flushWrites());
     void lastWrite.then(() => queryClient.invalidateQueries());
     // The background task keeps a locked phone running until it has finished writing and speaking.
     void Promise.all([lastWrite, announcements.waitUntilIdle()]).then(releaseGps);
@@ -110,6 +111,7 @@ export function createRecorder<State, Event, Record extends StoredRecord>(
       if (isRecording()) return;
       const nowMs = gps.getNowMs();
       store.setState({ recording: createState(nowMs, services.clock.getEpochMs()), nowMs });
+      // Each recording needs a distinct listener, because the previous `releaseGps` can run later.
       releaseGps = gps.acquireForRecording((fixes) => applyFixes(fixes));
       scheduleTick(nowMs);
       applyFixes(gps.getRecentFixes());

@@ -3,16 +3,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TrackPoint } from '../domain/tracking/types';
 import type { Services } from '../services/Services';
 import type { Repositories } from '../services/storage/Storage';
+import { ignoreRejection } from '../utils/promise';
 
 const RETRY_DELAY_MS = 2000;
 
 export type StoredRecord = { id: string };
 
 /** Writes records and their points in order, and keeps them in memory until a write succeeds. */
-export type WriteQueue<Record extends StoredRecord> = StoreApi<{ isFailing: boolean }> & {
-  enqueueWrite(record: Record, points: readonly TrackPoint[]): void;
+export type WriteQueue<Entity extends StoredRecord> = StoreApi<{ isFailing: boolean }> & {
+  enqueueWrite(record: Entity, points: readonly TrackPoint[]): void;
   /** Returns the newest version of a record whose write has not yet succeeded. */
-  getPendingRecord(recordId: string): Record | undefined;
+  getPendingRecord(recordId: string): Entity | undefined;
   /** Writes everything that is pending, and rejects if that fails. */
   flushWrites(): Promise<void>;
   /** Flushes only if `recordId` is pending, so that a full disk does not block other records. */
@@ -21,22 +22,22 @@ export type WriteQueue<Record extends StoredRecord> = StoreApi<{ isFailing: bool
   discardWrites(): void;
 };
 
-type WriteQueueOptions<Record> = {
-  saveRecord(repositories: Repositories, record: Record): Promise<void>;
+type WriteQueueOptions<Entity> = {
+  saveRecord(repositories: Repositories, record: Entity): Promise<void>;
   /** Called for the first failed write of each recording. */
   onFirstFailure(): void;
 };
 
-export function createWriteQueue<Record extends StoredRecord>(
+export function createWriteQueue<Entity extends StoredRecord>(
   { storage, clock }: Services,
-  { saveRecord, onFirstFailure }: WriteQueueOptions<Record>,
-): WriteQueue<Record> {
-  type PendingWrite = { record: Record; points: TrackPoint[] };
+  { saveRecord, onFirstFailure }: WriteQueueOptions<Entity>,
+): WriteQueue<Entity> {
+  type PendingWrite = { record: Entity; points: TrackPoint[] };
 
   const store = createStore(() => ({ isFailing: false }));
   const pendingWrites = new Map<string, PendingWrite>();
   const failedRecordIds = new Set<string>();
-  let lastSavedRecord: Record | null = null;
+  let lastSavedRecord: Entity | null = null;
   let activeFlush: Promise<void> | null = null;
   let retryDeadlineMs = -Infinity;
   let cancelRetry: (() => void) | undefined;
@@ -83,7 +84,7 @@ export function createWriteQueue<Record extends StoredRecord>(
 
   function flushInBackground(): void {
     // `handleFailure` has already reported a rejection and scheduled the retry.
-    void Promise.allSettled([flushWrites()]);
+    void ignoreRejection(flushWrites());
   }
 
   function discardRecord(recordId: string): void {

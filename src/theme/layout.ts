@@ -4,6 +4,7 @@ export const SPACING = {
   cardGap: 12,
   cardPadding: 16,
   heroPadding: 20,
+  sheetPadding: 24,
 } as const;
 
 export const RADII = { control: 12, button: 16, card: 20, hero: 24, sheet: 30 } as const;

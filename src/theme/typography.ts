@@ -48,3 +48,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Upper limit applied to the system font scale. */
 export const MAX_FONT_SCALE = 1.4;
+
+/** The limit on live screens, which do not scroll. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;

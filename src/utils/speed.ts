@@ -17,30 +17,30 @@ export const SPEED_UNIT_NAMES: Record<SpeedUnits, string> = {
   per500: 'Time per 500 m',
 };
 
-export const KMH_PER_MPS = 3.6;
+export const UNITS_PER_MPS = { mps: 1, kmh: 3.6 } as const;
 export const PACE_DISTANCE_M = 500;
 
 /** Time per 500 m diverges as speed approaches 0, so it is not displayed below this speed. */
 export const MIN_PACE_SPEED_MPS = 0.5;
+
+/** Illustrates the units in hints and error messages. */
+export const EXAMPLE_SPEED_MPS = 4;
 
 /** Returns the mean speed, or 0 if `durationMs` is 0. */
 export function calculateSpeedMps(distanceM: number, durationMs: number): number {
   return durationMs > 0 ? (distanceM * 1000) / durationMs : 0;
 }
 
+/** Returns the time per 500 m, with `speedMps` raised to at least `MIN_PACE_SPEED_MPS`. */
+export function calculatePaceMs(speedMps: number): number {
+  return (PACE_DISTANCE_M / Math.max(speedMps, MIN_PACE_SPEED_MPS)) * 1000;
+}
+
 /** The value without its unit: "4.0", "14.4" or "2:05.0". */
 export function formatSpeed(speedMps: number | null, units: SpeedUnits): string {
   if (speedMps === null) return MISSING_VALUE;
-  switch (units) {
-    case 'mps':
-      return roundToDecimals(speedMps, 1).toFixed(1);
-    case 'kmh':
-      return roundToDecimals(speedMps * KMH_PER_MPS, 1).toFixed(1);
-    case 'per500':
-      return speedMps < MIN_PACE_SPEED_MPS
-        ? MISSING_VALUE
-        : formatRaceTime((PACE_DISTANCE_M / speedMps) * 1000);
-  }
+  if (units !== 'per500') return roundToDecimals(speedMps * UNITS_PER_MPS[units], 1).toFixed(1);
+  return speedMps < MIN_PACE_SPEED_MPS ? MISSING_VALUE : formatRaceTime(calculatePaceMs(speedMps));
 }
 
 /** "14.4 km/h" */

@@ -1,23 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Chart, ChartPoint } from '../../domain/chart/types';
+import type { Chart, TitledChart } from '../../domain/chart/types';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ChartLegend } from './ChartLegend';
 import { LineChart } from './LineChart';
 
-type ChartCardProps = {
-  /** Includes the unit of the y axis: "Speed by distance · km/h". */
-  title: string;
-  chart: Chart;
-  /** Returns one line of text for a touched point of `chart.series`. */
-  describePoint: (point: ChartPoint, pointIndex: number) => string;
-};
-
 /** A chart with its title, its legend and the value of the touched point. */
-export function ChartCard({ title, chart, describePoint }: ChartCardProps): ReactNode {
+export function ChartCard({ title, chart, describePoint }: TitledChart): ReactNode {
   const { maxLineScale } = useCompactLayout();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 

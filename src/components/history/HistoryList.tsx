@@ -5,7 +5,7 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PageCursor } from '../../stores/queries/historyPages';
+import type { PageKey } from '../../services/storage/Storage';
 import { SPACING } from '../../theme/layout';
 import { Banner } from '../ui/Banner';
 import { LoadingState } from '../ui/LoadingState';
@@ -22,7 +22,7 @@ type HistoryListProps<Item> = {
 };
 
 /** Inserts the name of each month before its first item. */
-function insertMonthHeadings<Item extends PageCursor>(items: Item[]): (string | Item)[] {
+function insertMonthHeadings<Item extends PageKey>(items: Item[]): (string | Item)[] {
   return groups(items, (item) => format(item.startedAt, 'MMMM yyyy')).flatMap(
     ([month, monthItems]) => [month, ...monthItems],
   );
@@ -41,7 +41,7 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactNode
 }
 
 /** A list under month headings that loads its next page near the end. */
-export function HistoryList<Item extends PageCursor>({
+export function HistoryList<Item extends PageKey>({
   query,
   subject,
   emptyState,

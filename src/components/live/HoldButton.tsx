@@ -11,6 +11,7 @@ import Animated, {
 
 import { useTheme } from '../../hooks/useTheme';
 import { LARGE_CONTROL_SIZE, RADII } from '../../theme/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
@@ -65,7 +66,11 @@ export function HoldButton({ label, onComplete, isCompact = false }: HoldButtonP
           style={[styles.progress, { backgroundColor: colors.accents.red.fill }, progressStyle]}
         />
         <Icon name="stop" size={18} tone="red" />
-        <AppText variant={isCompact ? 'badge' : 'toolbar'} tone="red" maxFontSizeMultiplier={1.15}>
+        <AppText
+          variant={isCompact ? 'badge' : 'toolbar'}
+          tone="red"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {isCompact ? 'Hold' : label}
         </AppText>
       </View>

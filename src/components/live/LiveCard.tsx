@@ -3,12 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import type { IconName } from '../../theme/icons';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { Icon } from '../ui/Icon';
 import { LargeNumber } from '../ui/LargeNumber';
 
-const TEXT_PROPS = { tone: 'onSolid', align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+const TEXT_PROPS = {
+  tone: 'onSolid',
+  align: 'center',
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+} as const;
 
 type LiveCardProps = ComponentProps<typeof HeroCard> & {
   icon?: IconName;

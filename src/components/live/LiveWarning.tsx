@@ -14,7 +14,7 @@ export function LiveWarning({ isGpsLost, isLocked }: LiveWarningProps): ReactNod
   const problem = useAccessProblem();
   const hasBackgroundTaskFailed = useGpsState((state) => state.hasBackgroundTaskFailed);
 
-  // Location can be switched off from the quick settings without a foreground event.
+  // Rechecks access as soon as `isGpsLost` changes, ahead of the periodic check of the GPS store.
   useEffect(() => void gps.refreshAccess(), [gps, isGpsLost]);
 
   if (problem) return <AccessProblemBanner isLocked={isLocked} />;

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../hooks/useTheme';
 import { LARGE_CONTROL_SIZE, RADII } from '../../theme/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { clampValue } from '../../utils/math';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -44,7 +45,7 @@ export function UnlockSlider({ onUnlock }: { onUnlock: () => void }): ReactNode 
       onLayout={onLayout}
       style={[styles.track, { backgroundColor: colors.accents.slate.tint }]}
     >
-      <AppText variant="toolbar" tone="slate" maxFontSizeMultiplier={1.15}>
+      <AppText variant="toolbar" tone="slate" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         Slide to unlock
       </AppText>
       <Icon name="arrow-forward" tone="slate" />

@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 import { BOAT_CLASS_NAMES } from '../../domain/race/labels';
 import { BOAT_CLASSES } from '../../domain/race/types';
 import { useProfile } from '../../hooks/useProfile';
-import { formatSpeedWithUnit, SPEED_UNIT_NAMES, SPEED_UNITS } from '../../utils/speed';
+import {
+  EXAMPLE_SPEED_MPS,
+  formatSpeedWithUnit,
+  SPEED_UNIT_NAMES,
+  SPEED_UNITS,
+} from '../../utils/speed';
 import { Card } from '../ui/Card';
 import { FieldMessage } from '../ui/Field';
 import { PickerField } from '../ui/PickerField';
 import { createOptions } from '../ui/selection';
 
-const EXAMPLE_SPEED_MPS = 4;
 const BOAT_OPTIONS = createOptions(
   BOAT_CLASSES,
   (boatClass) => `${boatClass} · ${BOAT_CLASS_NAMES[boatClass]}`,

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../hooks/useTheme';
-import { RADII } from '../../theme/layout';
+import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  section: { paddingHorizontal: 24, gap: 12 },
+  section: { paddingHorizontal: SPACING.sheetPadding, gap: 12 },
   title: { flex: 1 },
 });

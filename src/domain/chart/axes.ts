@@ -2,10 +2,11 @@ import { extent, nice, range, ticks } from 'd3-array';
 
 import { formatMetres } from '../../utils/distance';
 import {
+  calculatePaceMs,
   calculateSpeedMps,
-  KMH_PER_MPS,
   MIN_PACE_SPEED_MPS,
   PACE_DISTANCE_M,
+  UNITS_PER_MPS,
   type SpeedUnits,
 } from '../../utils/speed';
 import { formatClockTime } from '../../utils/time';
@@ -72,10 +73,6 @@ export function createDurationAxis(durationsMs: readonly number[]): Axis {
   return { min, max, ticks: listDurationTicks(stepMs, [min, max]) };
 }
 
-function calculatePaceMs(speedMps: number): number {
-  return (PACE_DISTANCE_M / Math.max(speedMps, MIN_PACE_SPEED_MPS)) * 1000;
-}
-
 /** Round paces converge as speed falls, so a tick too close to the previous one is omitted. */
 function createPaceAxis([slowestMps, fastestMps]: Extent): Axis {
   const intervalMps = (fastestMps - slowestMps) / (MAX_INTERVAL_COUNT + 1);
@@ -101,7 +98,7 @@ export function createSpeedAxis(speedsMps: readonly number[], units: SpeedUnits)
     return createPaceAxis([slowestMps, Math.max(fastestMps, MIN_PACE_AXIS_MAX_MPS)]);
   }
 
-  const unitsPerMps = units === 'kmh' ? KMH_PER_MPS : 1;
+  const unitsPerMps = UNITS_PER_MPS[units];
   const intervalCount = MAX_INTERVAL_COUNT - 1;
   const [min, max] = nice(slowestMps * unitsPerMps, fastestMps * unitsPerMps, intervalCount);
   const tickValues = ticks(min, max, intervalCount);

@@ -27,6 +27,14 @@ export type Chart = {
   highlight?: { label: string; point: ChartPoint };
 };
 
+export type TitledChart = {
+  /** Includes the unit of the y axis: "Speed by distance · km/h". */
+  title: string;
+  chart: Chart;
+  /** Returns one line of text for a touched point of `chart.series`. */
+  describePoint: (point: ChartPoint, pointIndex: number) => string;
+};
+
 export type ChartSize = { width: number; height: number };
 
 /** An SVG element. Attribute names are in camel case, as in react-native-svg. */

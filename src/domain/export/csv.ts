@@ -4,7 +4,7 @@ import { unparse } from 'papaparse';
 
 import { roundToTenthMs } from '../../utils/time';
 import { PACING_PATTERN_LABELS } from '../race/labels';
-import { calculateDeltaMs, getResultMs } from '../race/result';
+import { calculateTargetDeltaMs, getResultMs } from '../race/result';
 import { RACE_DISTANCES_M, SPLIT_INTERVALS_M, type RaceRecord } from '../race/types';
 
 export type DecimalSeparator = '.' | ',';
@@ -43,10 +43,7 @@ const COLUMNS: Column[] = [
   ['GPS time (s)', (race) => convertToSeconds(race.elapsedMs)],
   ['Official time (s)', getOfficialSeconds],
   ['Target (s)', (race) => convertToSeconds(race.targetMs)],
-  [
-    'Result minus target (s)',
-    (race) => convertToSeconds(calculateDeltaMs(getResultMs(race), race.targetMs)),
-  ],
+  ['Result minus target (s)', (race) => convertToSeconds(calculateTargetDeltaMs(race))],
   ['Covered (m)', (race) => Math.round(race.coveredM)],
   ['Pacing', (race) => race.pacingPattern && PACING_PATTERN_LABELS[race.pacingPattern]],
   ['Split length (m)', (race) => SPLIT_INTERVALS_M[race.distanceM]],

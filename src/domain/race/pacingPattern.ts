@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { calculateSections } from './splits';
 import type { PacingPattern } from './types';
 
-const EVEN_TOLERANCE = 0.02;
+export const EVEN_TOLERANCE = 0.02;
 const FADE_THRESHOLD = 0.05;
 
 export type QuarterTimesMs = [number, number, number, number];

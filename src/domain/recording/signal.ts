@@ -81,7 +81,11 @@ export function advanceSignal<State extends SignalState>(
   );
 }
 
+export function selectIsGpsLost({ signal }: SignalState): boolean {
+  return signal !== 'available';
+}
+
 /** Returns the current speed, or null while GPS is lost. */
-export function selectSpeedMps({ signal, tracker }: SignalState): number | null {
-  return signal === 'available' ? calculateCurrentSpeedMps(tracker) : null;
+export function selectSpeedMps(state: SignalState): number | null {
+  return selectIsGpsLost(state) ? null : calculateCurrentSpeedMps(state.tracker);
 }

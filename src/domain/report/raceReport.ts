@@ -2,12 +2,7 @@ import { sum } from 'd3-array';
 
 import { formatDate, formatDateTime } from '../../utils/date';
 import { formatMetres } from '../../utils/distance';
-import {
-  calculateSpeedMps,
-  formatSpeed,
-  SPEED_UNIT_SYMBOLS,
-  type SpeedUnits,
-} from '../../utils/speed';
+import { formatSpeed, SPEED_UNIT_SYMBOLS, type SpeedUnits } from '../../utils/speed';
 import { MISSING_VALUE } from '../../utils/text';
 import { formatRaceTime } from '../../utils/time';
 import { explainPacing } from '../race/analysis/insights';
@@ -20,7 +15,7 @@ import {
   formatResult,
   getResultLabel,
 } from '../race/labels';
-import { calculateDeltaMs, getResultMs } from '../race/result';
+import { calculateAverageSpeedMps, calculateTargetDeltaMs } from '../race/result';
 import type { Race, RaceRecord } from '../race/types';
 import { renderInsight, renderMetricGrid, renderSection, type ReportMetric } from './blocks';
 import { renderChart } from './chartSvg';
@@ -45,7 +40,7 @@ function createResultMetric(race: Race): ReportMetric {
 
 function createTargetMetric(race: Race): ReportMetric {
   if (race.targetMs === null) return { label: 'Target', value: MISSING_VALUE, detail: 'No target' };
-  const deltaMs = calculateDeltaMs(getResultMs(race), race.targetMs);
+  const deltaMs = calculateTargetDeltaMs(race);
   return {
     label: 'Target',
     value: formatRaceTime(race.targetMs),
@@ -64,10 +59,10 @@ function createBestMetric(race: Race, bestRace: Race | null): ReportMetric {
   };
 }
 
-function createSpeedMetric({ coveredM, elapsedMs }: Race, units: SpeedUnits): ReportMetric {
+function createSpeedMetric(race: Race, units: SpeedUnits): ReportMetric {
   return {
     label: 'Average speed',
-    value: formatSpeed(calculateSpeedMps(coveredM, elapsedMs), units),
+    value: formatSpeed(calculateAverageSpeedMps(race), units),
     detail: SPEED_UNIT_SYMBOLS[units],
   };
 }

@@ -2,7 +2,12 @@ import { formatMetres } from '../../utils/distance';
 import { formatSpeed, SPEED_UNIT_SYMBOLS, type SpeedUnits } from '../../utils/speed';
 import { MISSING_VALUE } from '../../utils/text';
 import { formatRaceTime, formatSplitTime } from '../../utils/time';
-import { compareSplits, type ComparedSplit } from '../race/analysis/splitComparison';
+import {
+  compareSplits,
+  listDeltaColumns,
+  type ComparedSplit,
+  type DeltaColumn,
+} from '../race/analysis/splitComparison';
 import { describeMissingSplits, SPLIT_DELTA_EXPLANATION } from '../race/labels';
 import type { RaceRecord, Split } from '../race/types';
 import {
@@ -15,17 +20,16 @@ import {
 } from './blocks';
 import { buildHtml, type HtmlContent } from './html';
 
-/** Returns a column of `referenceSplits` and a column of deltas, or none without such splits. */
-function createComparisonColumns(
-  heading: string,
-  referenceSplits: Split[],
-  deltaKey: 'bestDeltaMs' | 'planDeltaMs',
-): TableColumn<ComparedSplit>[] {
-  if (referenceSplits.length === 0) return [];
+/** Returns a column of `referenceSplits` and a column of deltas. */
+function createComparisonColumns({
+  heading,
+  key,
+  referenceSplits,
+}: DeltaColumn): TableColumn<ComparedSplit>[] {
   const referenceTimes = referenceSplits.map((split) => formatSplitTime(split.splitMs));
   return [
     { heading, renderCell: ({ index }) => referenceTimes[index] ?? MISSING_VALUE },
-    { heading: `vs ${heading.toLowerCase()}`, renderCell: (split) => renderDelta(split[deltaKey]) },
+    { heading: `vs ${heading.toLowerCase()}`, renderCell: (split) => renderDelta(split[key]) },
   ];
 }
 
@@ -36,10 +40,7 @@ export function renderRaceSplits(
 ): HtmlContent {
   if (race.splits.length === 0) return renderParagraph(describeMissingSplits(race));
 
-  const comparisonColumns = [
-    ...createComparisonColumns('Best', comparisonRace?.splits ?? [], 'bestDeltaMs'),
-    ...createComparisonColumns('Plan', race.plannedSplits, 'planDeltaMs'),
-  ];
+  const comparisonColumns = listDeltaColumns(race, comparisonRace).flatMap(createComparisonColumns);
   const columns: TableColumn<ComparedSplit>[] = [
     {
       heading: 'Distance',

@@ -1,11 +1,6 @@
 import { formatDate, formatDateTime } from '../../utils/date';
 import { formatMetres } from '../../utils/distance';
-import {
-  calculateSpeedMps,
-  formatSpeed,
-  SPEED_UNIT_SYMBOLS,
-  type SpeedUnits,
-} from '../../utils/speed';
+import { formatSpeed, SPEED_UNIT_SYMBOLS, type SpeedUnits } from '../../utils/speed';
 import { MISSING_VALUE } from '../../utils/text';
 import { formatRaceTime, formatSignedSeconds, formatSplitTime } from '../../utils/time';
 import { explainTimeLoss } from '../race/analysis/insights';
@@ -24,7 +19,7 @@ import {
   PACING_PATTERN_LABELS,
   SPLIT_DELTA_EXPLANATION,
 } from '../race/labels';
-import { calculateDeltaMs } from '../race/result';
+import { calculateAverageSpeedMps, calculateTargetDeltaMs } from '../race/result';
 import type { RaceRecord } from '../race/types';
 import {
   renderCaption,
@@ -113,12 +108,11 @@ function renderResults({ results, best }: Trend, units: SpeedUnits): Html {
     { heading: 'Timing', renderCell: ({ race }) => getResultLabel(race) },
     {
       heading: SPEED_UNIT_SYMBOLS[units],
-      renderCell: ({ race }) =>
-        formatSpeed(calculateSpeedMps(race.coveredM, race.elapsedMs), units),
+      renderCell: ({ race }) => formatSpeed(calculateAverageSpeedMps(race), units),
     },
     {
       heading: 'vs target',
-      renderCell: ({ race, resultMs }) => renderDelta(calculateDeltaMs(resultMs, race.targetMs)),
+      renderCell: ({ race }) => renderDelta(calculateTargetDeltaMs(race)),
     },
     {
       heading: 'Pacing',

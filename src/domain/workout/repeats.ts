@@ -16,9 +16,6 @@ export type RepeatBlock = {
 
 export type StepBlock = { kind: 'step'; step: WorkoutStep } | RepeatBlock;
 
-/** "5 of 8": `number` starts at 1. */
-export type Repetition = { number: number; count: number };
-
 const CONTENT_FIELDS = [
   'type',
   'mode',
@@ -73,20 +70,17 @@ export function groupRepeats(steps: readonly WorkoutStep[]): StepBlock[] {
   return [repeat ?? { kind: 'step', step }, ...groupRepeats(steps.slice(repeat?.stepCount ?? 1))];
 }
 
-/**
- * Lists the repetitions that contain the step at `stepIndex`, outermost first: set 2 of 3, then
- * repetition 1 of 4. The list is empty for a step outside any repeat.
- */
-export function listRepetitions(blocks: readonly StepBlock[], stepIndex: number): Repetition[] {
-  return blocks.flatMap((block) => {
-    if (block.kind === 'step') return [];
-    const offset = stepIndex - block.startIndex;
-    if (offset < 0 || offset >= block.stepCount) return [];
-    return [
-      { number: Math.floor(offset / block.stepsPerRepetition) + 1, count: block.repetitionCount },
-      ...listRepetitions(block.blocks, block.startIndex + (offset % block.stepsPerRepetition)),
-    ];
-  });
+/** Each repetition of a repeat that contains another repeat is a set. */
+export function hasSets(block: StepBlock): boolean {
+  return block.kind === 'repeat' && block.blocks.some(({ kind }) => kind === 'repeat');
+}
+
+/** Numbers the repetitions of `block` from 1. Returns undefined if `stepIndex` is in none. */
+export function getRepetitionNumber(block: StepBlock, stepIndex: number): number | undefined {
+  if (block.kind === 'step') return undefined;
+  const offset = stepIndex - block.startIndex;
+  if (offset < 0 || offset >= block.stepCount) return undefined;
+  return Math.floor(offset / block.stepsPerRepetition) + 1;
 }
 
 /** Concatenates `repetitionCount` copies of `steps`. */

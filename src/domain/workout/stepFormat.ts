@@ -2,6 +2,7 @@ import { formatMetres, formatSpokenDistance } from '../../utils/distance';
 import { formatSpeedWithUnit, type SpeedUnits } from '../../utils/speed';
 import { formatClockTime, formatSpokenDuration } from '../../utils/time';
 import type { BoatClass } from '../race/types';
+import { STEP_TYPE_LABELS } from './labels';
 import type { WorkoutStep } from './types';
 import { formatRateGuide, ZONES } from './zones';
 
@@ -10,6 +11,11 @@ type StepValue = Pick<WorkoutStep, 'mode' | 'value'>;
 /** "2:00" or "250 m" */
 export function formatStepValue({ mode, value }: StepValue): string {
   return mode === 'time' ? formatClockTime(value * 1000) : formatMetres(value);
+}
+
+/** "Work · 250 m" */
+export function formatStepLabel(step: StepValue & Pick<WorkoutStep, 'type'>): string {
+  return `${STEP_TYPE_LABELS[step.type]} · ${formatStepValue(step)}`;
 }
 
 /** "2 minutes" or "250 metres" */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { DISTANCE_OPTIONS } from '../../components/race/options';
+import { ExportPdfButton } from '../../components/report/ExportPdfButton';
 import { CategoryTrend } from '../../components/trends/CategoryTrend';
-import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
@@ -11,26 +11,18 @@ import { createOptions } from '../../components/ui/selection';
 import { TitleHeader } from '../../components/ui/TitleHeader';
 import { canDrawTrend } from '../../domain/race/analysis/trend';
 import type { RaceCategory } from '../../domain/race/types';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSelectedTrend } from '../../hooks/useRaceQueries';
 
 export function TrendsScreen(): ReactNode {
-  const navigation = useAppNavigation();
   const [selection, setSelection] = useState<Partial<RaceCategory>>({});
   const trendQuery = useSelectedTrend(selection);
   const { data } = trendQuery;
 
   const exportButton = data?.summary && canDrawTrend(data.summary.trend) && (
-    <Button
-      label="Export PDF"
-      icon="document-text-outline"
+    <ExportPdfButton
+      subject={{ type: 'trend', category: data.category }}
       variant="secondary"
       size="small"
-      onPress={() =>
-        navigation.navigate('ReportPreview', {
-          subject: { type: 'trend', category: data.category },
-        })
-      }
     />
   );
   const header = (

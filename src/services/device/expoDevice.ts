@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Appearance, AppState, Linking, Platform } from 'react-native';
 
 import type { HapticCue } from '../../domain/recording/types';
+import { ignoreRejection } from '../../utils/promise';
 import { createSerialQueue } from '../serialQueue';
 import type { Device } from './Device';
 
@@ -20,26 +21,22 @@ const HAPTIC_EFFECTS: Record<HapticCue, () => Promise<void>> = {
 
 const enqueueTask = createSerialQueue();
 
-/** A missing vibrator or a destroyed Android activity must not interrupt a recording. */
-function ignoreRejection(operation: Promise<void>): void {
-  void Promise.allSettled([operation]);
-}
-
 async function applyKeepAwake(isEnabled: boolean): Promise<void> {
   // Android ignores an activation while it still holds the tag of a destroyed activity.
   await deactivateKeepAwake(KEEP_AWAKE_TAG);
   if (isEnabled) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 }
 
+/** Ignores rejections: a missing vibrator or a destroyed activity must not stop a recording. */
 export const expoDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
   createId: randomUUID,
-  playHaptic: (cue) => ignoreRejection(HAPTIC_EFFECTS[cue]()),
-  setKeepAwake: (isEnabled) => ignoreRejection(enqueueTask(() => applyKeepAwake(isEnabled))),
+  playHaptic: (cue) => void ignoreRejection(HAPTIC_EFFECTS[cue]()),
+  setKeepAwake: (isEnabled) => void ignoreRejection(enqueueTask(() => applyKeepAwake(isEnabled))),
   setThemeMode: (mode) => Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
-  openSystemSettings: () => ignoreRejection(Linking.openSettings()),
+  openSystemSettings: () => void ignoreRejection(Linking.openSettings()),
   openLocationSettings: () =>
-    ignoreRejection(
+    void ignoreRejection(
       Platform.OS === 'android'
         ? Linking.sendIntent(LOCATION_SETTINGS_INTENT)
         : Linking.openSettings(),

@@ -5,6 +5,7 @@ import {
 } from 'expo-location';
 import { AppState } from 'react-native';
 
+import { ignoreRejection } from '../../utils/promise';
 import { createSerialQueue } from '../serialQueue';
 import { LOCATION_OPTIONS } from './locationOptions';
 
@@ -42,7 +43,7 @@ export function createForegroundWatch(onLocation: LocationCallback): ForegroundW
 
   /** Ignores a rejection, because `syncSubscription` has already scheduled the retry. */
   function requestSync(): void {
-    void Promise.allSettled([enqueueTask(syncSubscription)]);
+    void ignoreRejection(enqueueTask(syncSubscription));
   }
 
   function scheduleRetry(): void {

@@ -11,6 +11,8 @@ export type PageQuery = { before?: PageKey; limit?: number };
 
 export type RaceQuery = PageQuery & Partial<RaceCategory & Pick<Race, 'status'>>;
 
+export type RaceChanges = Partial<Pick<Race, 'notes' | 'officialMs'>>;
+
 export interface ProfileRepository {
   getProfile(): Promise<StoredProfile | null>;
   saveProfile(profile: StoredProfile): Promise<void>;
@@ -19,7 +21,7 @@ export interface ProfileRepository {
 export interface RaceRepository {
   /** Inserts or updates the race and its splits. Its track points and reports are kept. */
   saveRace(race: RaceRecord): Promise<void>;
-  updateRace(raceId: string, changes: Partial<Pick<Race, 'notes' | 'officialMs'>>): Promise<void>;
+  updateRace(raceId: string, changes: RaceChanges): Promise<void>;
   getRace(raceId: string): Promise<RaceRecord | null>;
   /** Returns the finished race with the lowest result. The earlier race wins a tie. */
   getBestRace(category: RaceCategory): Promise<RaceRecord | null>;

@@ -1,15 +1,12 @@
 import { loadBuiltInWorkouts } from '../../../src/domain/workout/builtInWorkouts';
 import { workoutSchema } from '../../../src/domain/workout/schema';
 import { WORKOUT_FOCUSES, type Workout } from '../../../src/domain/workout/types';
+import { listWorkSteps } from '../../../src/domain/workout/workSteps';
 
 const workouts = loadBuiltInWorkouts();
 
 function findIds(predicate: (workout: Workout) => boolean) {
   return workouts.filter(predicate).map((workout) => workout.id);
-}
-
-function listEfforts(workout: Workout) {
-  return workout.steps.filter((step) => step.type === 'work');
 }
 
 it('satisfies the workout schema', () => {
@@ -26,7 +23,7 @@ it.each(['id', 'name', 'description'] as const)('has 60 distinct values of %s', 
 
 it('has 60 distinct sequences of efforts', () => {
   const sequences = workouts.map((workout) =>
-    listEfforts(workout)
+    listWorkSteps(workout.steps)
       .map(({ mode, value, intensity }) => [mode, value, intensity])
       .join(),
   );
@@ -59,7 +56,7 @@ describe('a set quoted in a name or description', () => {
     const mode = unit === 'm' ? 'distance' : 'time';
     const value = Number(amount) * (unit === 'min' ? 60 : 1);
 
-    const matches = listEfforts(workout).filter(
+    const matches = listWorkSteps(workout.steps).filter(
       (step) => step.mode === mode && step.value === value,
     );
 

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import {
   expandRepeat,
+  getRepetitionNumber,
   groupRepeats,
-  listRepetitions,
   type StepBlock,
 } from '../../../src/domain/workout/repeats';
 import type { WorkoutStep } from '../../../src/domain/workout/types';
@@ -78,15 +78,19 @@ describe('groupRepeats', () => {
   });
 });
 
-describe('listRepetitions', () => {
-  it('lists the set and then the repetition', () => {
-    expect(listRepetitions(groupRepeats(TWO_SETS_OF_THREE), 11)).toEqual([
-      { number: 2, count: 2 },
-      { number: 3, count: 3 },
-    ]);
+describe('getRepetitionNumber', () => {
+  const block = groupRepeats(TWO_SETS_OF_THREE)[1]!;
+
+  it.each([
+    [1, 1],
+    [6, 1],
+    [7, 2],
+    [11, 2],
+  ])('assigns stepIndex %i to repetition %i', (stepIndex, expectedNumber) => {
+    expect(getRepetitionNumber(block, stepIndex)).toBe(expectedNumber);
   });
 
-  it('lists nothing for the step after a repeat', () => {
-    expect(listRepetitions(groupRepeats(TWO_SETS_OF_THREE), 12)).toEqual([]);
+  it.each([0, 12])('returns undefined for stepIndex %i, outside the repeat', (stepIndex) => {
+    expect(getRepetitionNumber(block, stepIndex)).toBeUndefined();
   });
 });

@@ -5,6 +5,7 @@ import { selectCoveredM } from '../../../domain/race/live/selectors';
 import { SPLIT_INTERVALS_M } from '../../../domain/race/types';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useRaceState } from '../../../hooks/useRaceState';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { LargeNumber } from '../../ui/LargeNumber';
@@ -20,10 +21,20 @@ export function DistanceCard(): ReactNode {
     <Card style={[styles.card, isShort && styles.shortCard]}>
       <Row accessible aria-label={`Distance: ${coveredM} m`} gap={4} align="baseline">
         <LargeNumber size={isShort ? 34 : 48}>{coveredM}</LargeNumber>
-        <AppText variant="row" tone="secondary" maxFontSizeMultiplier={1.15} style={styles.unit}>
+        <AppText
+          variant="row"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.unit}
+        >
           m
         </AppText>
-        <AppText variant="row" tone="secondary" maxFontSizeMultiplier={1.15} isTabular>
+        <AppText
+          variant="row"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          isTabular
+        >
           {distanceM - coveredM} m to go
         </AppText>
       </Row>

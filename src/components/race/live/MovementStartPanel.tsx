@@ -4,6 +4,7 @@ import {
   START_CONFIRMATION_DISTANCE_M,
   type StartPhase,
 } from '../../../domain/race/live/startDetector';
+import { selectIsGpsLost } from '../../../domain/recording/signal';
 import { useRaceState } from '../../../hooks/useRaceState';
 import { useStores } from '../../../hooks/useStores';
 import type { Accent } from '../../../theme/colors';
@@ -44,8 +45,8 @@ type MovementStartPanelProps = { caption: string; isLocked: boolean };
 
 export function MovementStartPanel({ caption, isLocked }: MovementStartPanelProps): ReactNode {
   const { race } = useStores();
-  const phase = useRaceState(({ signal, startDetector }) =>
-    signal === 'available' ? startDetector.phase : 'waitingForFix',
+  const phase = useRaceState((state) =>
+    selectIsGpsLost(state) ? 'waitingForFix' : state.startDetector.phase,
   );
   const canDetectStart = phase === 'ready' || phase === 'accelerating';
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { calculateDeltaMs } from '../../../domain/race/result';
+import { selectIsGpsLost } from '../../../domain/recording/signal';
 import { useRaceState } from '../../../hooks/useRaceState';
 import { MISSING_VALUE } from '../../../utils/text';
 import { formatRaceTime, formatSignedSeconds } from '../../../utils/time';
@@ -11,7 +12,7 @@ import { usePrediction } from './usePrediction';
 /** The delta above both predictions. Without a target, each prediction has a panel. */
 export function PacePanels(): ReactNode {
   const { targetMs, paceSource } = useRaceState((race) => race.config);
-  const isGpsLost = useRaceState((race) => race.signal !== 'available');
+  const isGpsLost = useRaceState(selectIsGpsLost);
   const primary = usePrediction(paceSource);
   const secondary = usePrediction(paceSource === 'projection' ? 'forecast' : 'projection');
 

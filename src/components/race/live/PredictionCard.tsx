@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { FittedNumber } from '../../live/FittedNumber';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -31,7 +32,12 @@ export function PredictionCard({
       {secondary && secondary.finishMs !== null ? (
         <PredictionLine prediction={secondary} />
       ) : (
-        <AppText variant="control" tone="secondary" align="center" maxFontSizeMultiplier={1.15}>
+        <AppText
+          variant="control"
+          tone="secondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {caption}
         </AppText>
       )}
@@ -47,7 +53,7 @@ function PredictionLine({
   const { isNarrow, isShort } = useCompactLayout();
   return (
     <Row accessible aria-label={`${title}: ${value}`} gap={8} align="baseline" justify="center">
-      <AppText variant="control" tone="secondary" maxFontSizeMultiplier={1.15}>
+      <AppText variant="control" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {isNarrow ? title : inlineLabel}
       </AppText>
       <LargeNumber size={isShort ? 22 : 30}>{value}</LargeNumber>

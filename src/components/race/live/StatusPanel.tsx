@@ -6,6 +6,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import type { Accent } from '../../../theme/colors';
 import type { IconName } from '../../../theme/icons';
 import { RADII } from '../../../theme/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { FittedNumber } from '../../live/FittedNumber';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -51,7 +52,7 @@ export function StatusPanel({ accent, icon, title, value, caption }: StatusPanel
         variant={isShort ? 'control' : 'row'}
         tone="onSolid"
         align="center"
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         isTabular
       >
         {caption}

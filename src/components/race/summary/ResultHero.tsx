@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatResult, getResultLabel, PACING_PATTERN_LABELS } from '../../../domain/race/labels';
+import { calculateAverageSpeedMps } from '../../../domain/race/result';
 import type { Race } from '../../../domain/race/types';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useProfile } from '../../../hooks/useProfile';
 import { formatDateTime } from '../../../utils/date';
 import { formatMetres } from '../../../utils/distance';
-import { calculateSpeedMps, formatSpeedWithUnit, type SpeedUnits } from '../../../utils/speed';
+import { formatSpeedWithUnit, type SpeedUnits } from '../../../utils/speed';
 import { formatRaceTime } from '../../../utils/time';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
@@ -17,13 +18,13 @@ import { Row } from '../../ui/Row';
 import { GoalBadge } from '../GoalBadge';
 
 function listDetails(race: Race, units: SpeedUnits): string[] {
-  const { finishedMs, officialMs, targetMs, coveredM, elapsedMs } = race;
+  const { finishedMs, officialMs, targetMs, coveredM } = race;
   const details: string[] = [];
   if (finishedMs === null) details.push(`Covered ${formatMetres(coveredM)}`);
   else if (officialMs !== null) details.push(`GPS time ${formatRaceTime(finishedMs)}`);
   if (targetMs !== null) details.push(`Target ${formatRaceTime(targetMs)}`);
   if (coveredM > 0) {
-    details.push(`Average ${formatSpeedWithUnit(calculateSpeedMps(coveredM, elapsedMs), units)}`);
+    details.push(`Average ${formatSpeedWithUnit(calculateAverageSpeedMps(race), units)}`);
   }
   return details;
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ComparedSplit } from '../../../domain/race/analysis/splitComparison';
+import type { ComparedSplit, DeltaColumn } from '../../../domain/race/analysis/splitComparison';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { formatMetres } from '../../../utils/distance';
 import { MISSING_VALUE } from '../../../utils/text';
@@ -9,8 +9,6 @@ import { formatRaceTime, formatSignedSeconds, formatSplitTime } from '../../../u
 import { AppText, type TextTone } from '../../ui/AppText';
 import { Row } from '../../ui/Row';
 import { SplitBar } from './SplitBar';
-
-export type DeltaColumn = { heading: string; key: 'bestDeltaMs' | 'planDeltaMs' };
 
 type ColumnProps = { deltaColumns: DeltaColumn[]; hasBar: boolean };
 type SplitRowProps = ColumnProps & { split: ComparedSplit; fastestMps: number };

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { compareSplits } from '../../../domain/race/analysis/splitComparison';
+import { compareSplits, listDeltaColumns } from '../../../domain/race/analysis/splitComparison';
 import { SPLIT_DELTA_EXPLANATION } from '../../../domain/race/labels';
 import type { RaceRecord } from '../../../domain/race/types';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { SplitBarLegend } from './SplitBar';
-import { SplitHeaderRow, SplitRow, type DeltaColumn } from './SplitRow';
+import { SplitHeaderRow, SplitRow } from './SplitRow';
 
 type SplitTableProps = { race: RaceRecord; comparisonRace: RaceRecord | null };
 
@@ -16,9 +16,7 @@ export function SplitTable({ race, comparisonRace }: SplitTableProps): ReactNode
   const { isNarrow } = useCompactLayout();
   const splits = compareSplits(race, comparisonRace);
   const fastestMps = Math.max(...splits.map((split) => split.speedMps));
-  const deltaColumns: DeltaColumn[] = [];
-  if (comparisonRace) deltaColumns.push({ heading: 'Best', key: 'bestDeltaMs' });
-  if (race.plannedSplits.length > 0) deltaColumns.push({ heading: 'Plan', key: 'planDeltaMs' });
+  const deltaColumns = listDeltaColumns(race, comparisonRace);
   const hasBars = !isNarrow || deltaColumns.length < 2;
 
   return (

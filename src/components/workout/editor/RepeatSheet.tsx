@@ -11,6 +11,7 @@ import {
 } from '../../../domain/workout/editor/repeatSelection';
 import { MAX_STEP_COUNT } from '../../../domain/workout/schema';
 import type { WorkoutStep } from '../../../domain/workout/types';
+import { SPACING } from '../../../theme/layout';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/Field';
@@ -67,7 +68,7 @@ export function RepeatSheet({ steps, stepIndex, onConfirm, onClose }: RepeatShee
           options={createOptions(range(MIN_REPETITION_COUNT, maxCount + 1), String)}
           value={repetitionCount}
           onChange={(count) => updateSelection({ repetitionCount: count })}
-          parentPadding={24}
+          parentPadding={SPACING.sheetPadding}
         />
       </Field>
       <StepIndexSelector

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import type { WorkoutDraft } from '../../../domain/workout/editor/draft';
-import { formatStepTargets, formatStepValue } from '../../../domain/workout/stepFormat';
+import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
+import { formatStepLabel, formatStepTargets } from '../../../domain/workout/stepFormat';
 import { ZONES } from '../../../domain/workout/zones';
 import { useProfile } from '../../../hooks/useProfile';
 import { useTheme } from '../../../hooks/useTheme';
@@ -43,7 +44,7 @@ export function StepCard({ stepIndex }: { stepIndex: number }): ReactNode {
         <StepSummary
           stepIndex={stepIndex}
           type={draft.type}
-          valueText={step && formatStepValue(step)}
+          title={step ? formatStepLabel(step) : STEP_TYPE_LABELS[draft.type]}
           detail={summaryError ?? targets}
           hasError={summaryError !== undefined}
           isExpanded={isExpanded}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
-import { formatStepValue } from '../../../domain/workout/stepFormat';
+import { formatStepLabel } from '../../../domain/workout/stepFormat';
 import type { WorkoutStep } from '../../../domain/workout/types';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
@@ -31,11 +30,7 @@ export function StepIndexSelector({
         <AppText variant="label" tone="secondary">
           {label} at step {stepIndex + 1}
         </AppText>
-        {step && (
-          <AppText variant="row">
-            {STEP_TYPE_LABELS[step.type]} · {formatStepValue(step)}
-          </AppText>
-        )}
+        {step && <AppText variant="row">{formatStepLabel(step)}</AppText>}
       </View>
       <IconButton
         icon="chevron-up"

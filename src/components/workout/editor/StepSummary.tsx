@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
 import type { StepType } from '../../../domain/workout/types';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useTheme } from '../../../hooks/useTheme';
@@ -13,8 +12,7 @@ import { Touchable } from '../../ui/Touchable';
 type StepSummaryProps = {
   stepIndex: number;
   type: StepType;
-  /** Undefined while the step is invalid. */
-  valueText: string | undefined;
+  title: string;
   detail: string;
   hasError: boolean;
   isExpanded: boolean;
@@ -25,7 +23,7 @@ type StepSummaryProps = {
 export function StepSummary({
   stepIndex,
   type,
-  valueText,
+  title,
   detail,
   hasError,
   isExpanded,
@@ -34,7 +32,6 @@ export function StepSummary({
   const { colors } = useTheme();
   const { isNarrow, maxLineScale } = useCompactLayout();
   const accent = STEP_ACCENTS[type];
-  const title = [STEP_TYPE_LABELS[type], valueText].filter(Boolean).join(' · ');
   return (
     <Touchable
       aria-label={`Step ${stepIndex + 1}: ${title}, ${detail}`}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RepeatBlock, StepBlock } from '../../../domain/workout/repeats';
+import { hasSets, type RepeatBlock, type StepBlock } from '../../../domain/workout/repeats';
 import { useTheme } from '../../../hooks/useTheme';
 import { RADII } from '../../../theme/layout';
 import { AppText } from '../../ui/AppText';
@@ -25,13 +25,12 @@ export function StepBlocks({ blocks, depth = 0 }: StepBlocksProps): ReactNode {
 function RepeatGroup({ repeat, depth }: { repeat: RepeatBlock; depth: number }): ReactNode {
   const { colors } = useTheme();
   const { blocks, repetitionCount, omitsLastRest } = repeat;
-  const isSet = blocks.some((block) => block.kind === 'repeat');
   return (
     <View style={[styles.group, { backgroundColor: depth % 2 === 0 ? colors.muted : colors.card }]}>
       <Row gap={6} justify="space-between" isWrapping>
         <Badge
           icon="repeat"
-          label={isSet ? `${repetitionCount} sets` : `Repeat ${repetitionCount} times`}
+          label={hasSets(repeat) ? `${repetitionCount} sets` : `Repeat ${repetitionCount} times`}
         />
         {omitsLastRest && (
           <AppText variant="caption" tone="onMuted">

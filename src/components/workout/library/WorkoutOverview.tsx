@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTotalDuration, formatTotalValue } from '../../../domain/workout/duration';
 import { FOCUS_LABELS } from '../../../domain/workout/labels';
 import type { Workout } from '../../../domain/workout/types';
+import { listWorkSteps } from '../../../domain/workout/workSteps';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useProfile } from '../../../hooks/useProfile';
 import { FOCUS_STYLES } from '../../../theme/workoutAccents';
@@ -16,7 +17,7 @@ import { IntensityProfile } from './IntensityProfile';
 export function WorkoutOverview({ workout }: { workout: Workout }): ReactNode {
   const { isNarrow } = useCompactLayout();
   const { boatClass } = useProfile();
-  const efforts = workout.steps.filter((step) => step.type === 'work');
+  const efforts = listWorkSteps(workout.steps);
   const duration = formatTotalDuration(workout.steps, boatClass);
   const workTotal = formatTotalValue(efforts, boatClass);
   return (

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
 import { selectNextStep } from '../../../domain/workout/live/selectors';
-import { formatStepValue } from '../../../domain/workout/stepFormat';
+import { formatStepLabel } from '../../../domain/workout/stepFormat';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useStores } from '../../../hooks/useStores';
 import { useWorkoutState } from '../../../hooks/useWorkoutState';
@@ -16,7 +15,7 @@ export function NextStepCard({ isLocked }: { isLocked: boolean }): ReactNode {
   const { skipStep } = useStores().workout;
   const step = useWorkoutState(selectNextStep);
   const isPaused = useWorkoutState((workout) => workout.status === 'paused');
-  const description = step ? `${STEP_TYPE_LABELS[step.type]} · ${formatStepValue(step)}` : 'Finish';
+  const description = step ? formatStepLabel(step) : 'Finish';
   return (
     <Card style={[styles.card, isShort && styles.shortCard]}>
       <View accessible aria-label={`Next: ${description}`} style={styles.text}>

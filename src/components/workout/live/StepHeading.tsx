@@ -6,6 +6,7 @@ import { formatStepTargets } from '../../../domain/workout/stepFormat';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useProfile } from '../../../hooks/useProfile';
 import { useWorkoutState } from '../../../hooks/useWorkoutState';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { STEP_ACCENTS } from '../../../theme/workoutAccents';
 import { AppText } from '../../ui/AppText';
 
@@ -13,7 +14,7 @@ export function StepHeading({ step }: { step: TitledStep }): ReactNode {
   const { isShort } = useCompactLayout();
   const { units } = useProfile();
   const boatClass = useWorkoutState((workout) => workout.config.boatClass);
-  const maxFontSizeMultiplier = isShort ? 1 : 1.15;
+  const maxFontSizeMultiplier = isShort ? 1 : MAX_COMPACT_FONT_SCALE;
   return (
     <View>
       <AppText role="heading" variant={isShort ? 'heading' : 'title'} maxFontSizeMultiplier={1}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { selectIsGpsLost } from '../../../domain/recording/signal';
 import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
 import {
   selectCurrentStep,
@@ -40,7 +41,7 @@ function useRemainingFraction(): number {
 
 function usePhase({ type }: WorkoutStep): Phase {
   const isPaused = useWorkoutState((workout) => workout.status === 'paused');
-  const isGpsLost = useWorkoutState((workout) => workout.signal !== 'available');
+  const isGpsLost = useWorkoutState(selectIsGpsLost);
   if (isPaused) return { label: 'Paused', accent: 'amber' };
   if (isGpsLost) return { label: 'GPS lost', accent: 'amber' };
   return { label: STEP_TYPE_LABELS[type], accent: STEP_ACCENTS[type] };

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/workout/live/selectors';
 import { isWorkoutInProgress } from '../../../domain/workout/live/workoutState';
 import { useWorkoutState } from '../../../hooks/useWorkoutState';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { formatDistance } from '../../../utils/distance';
 import { roundToDecimals } from '../../../utils/math';
 import { formatClockTime } from '../../../utils/time';
@@ -22,7 +23,12 @@ export function WorkoutHeader(): ReactNode {
     <View style={styles.header}>
       <Row>
         <View style={styles.text}>
-          <AppText role="heading" variant="toolbar" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <AppText
+            role="heading"
+            variant="toolbar"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {name}
           </AppText>
           <Totals />
@@ -42,7 +48,12 @@ function Totals(): ReactNode {
     formatDistance(measurement.progress.cumDistM),
   );
   return (
-    <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.15} isTabular>
+    <AppText
+      variant="caption"
+      tone="secondary"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      isTabular
+    >
       {`${formatClockTime(seconds * 1000)} elapsed · ${distance}`}
     </AppText>
   );

@@ -2,7 +2,7 @@ import { maxIndex, mean, sum, transpose } from 'd3-array';
 
 import { formatSeconds, roundToTenthMs } from '../../../utils/time';
 import { formatDistanceRange, PACING_PATTERN_LABELS } from '../labels';
-import { calculateQuarterTimesMs, type QuarterTimesMs } from '../pacingPattern';
+import { calculateQuarterTimesMs, EVEN_TOLERANCE, type QuarterTimesMs } from '../pacingPattern';
 import type { PacingPattern, RaceRecord } from '../types';
 
 const QUARTER_NAMES = ['first', 'second', 'third', 'last'];
@@ -18,7 +18,7 @@ function describePattern(pattern: PacingPattern, quarterTimesMs: QuarterTimesMs)
   const finalQuarterLoss = formatSeconds(fourthMs - sum(quarterTimesMs) / 4);
   switch (pattern) {
     case 'even':
-      return 'The second half was within 2% of the speed of the first, so the pace held from start to finish.';
+      return `The second half was within ${100 * EVEN_TOLERANCE}% of the speed of the first, so the pace held from start to finish.`;
     case 'positive':
       return `The second half took ${halfDifference} s longer than the first. A fast start and a gradual slowing is usual in a sprint race.`;
     case 'negative':

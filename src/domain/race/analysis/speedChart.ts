@@ -6,7 +6,7 @@ import {
   type SpeedUnits,
 } from '../../../utils/speed';
 import { createDistanceAxis, createSpeedAxis } from '../../chart/axes';
-import type { Chart, ChartPoint, ChartSeries } from '../../chart/types';
+import type { ChartPoint, ChartSeries, TitledChart } from '../../chart/types';
 import { formatDistanceRange, formatResult } from '../labels';
 import { calculateSections } from '../splits';
 import { MARK_INTERVAL_M, type RaceRecord } from '../types';
@@ -14,12 +14,6 @@ import { MARK_INTERVAL_M, type RaceRecord } from '../types';
 /** Shorter sections would show GPS noise instead of pacing. */
 const MAX_SECTION_COUNT = 20;
 const MIN_SECTION_COUNT = 2;
-
-type SpeedChart = {
-  title: string;
-  chart: Chart;
-  describePoint: (point: ChartPoint, pointIndex: number) => string;
-};
 
 /** Returns the mean speed of each section, at the midpoint of the section. */
 function listSpeedPoints(markTimesMs: number[], sectionM: number): ChartPoint[] {
@@ -34,7 +28,7 @@ export function createSpeedChart(
   race: RaceRecord,
   comparisonRace: RaceRecord | null,
   units: SpeedUnits,
-): SpeedChart | null {
+): TitledChart | null {
   const markCount = race.markTimesMs.length;
   if (markCount < MIN_SECTION_COUNT) return null;
 

@@ -15,6 +15,12 @@ export type ComparedSplit = Split & {
   planDeltaMs: number | null;
 };
 
+export type DeltaColumn = {
+  heading: string;
+  key: 'bestDeltaMs' | 'planDeltaMs';
+  referenceSplits: Split[];
+};
+
 /** Returns `bestRace`, unless it is `race` itself. */
 export function selectComparisonRace(
   race: RaceRecord,
@@ -45,4 +51,16 @@ export function compareSplits(
     bestDeltaMs: calculateSplitDeltaMs(split, comparisonRace?.splits[index]),
     planDeltaMs: calculateSplitDeltaMs(split, race.plannedSplits[index]),
   }));
+}
+
+/** Omits a column that has no splits to compare with. */
+export function listDeltaColumns(
+  race: RaceRecord,
+  comparisonRace: RaceRecord | null,
+): DeltaColumn[] {
+  const columns: DeltaColumn[] = [
+    { heading: 'Best', key: 'bestDeltaMs', referenceSplits: comparisonRace?.splits ?? [] },
+    { heading: 'Plan', key: 'planDeltaMs', referenceSplits: race.plannedSplits },
+  ];
+  return columns.filter(({ referenceSplits }) => referenceSplits.length > 0);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatSpeed, type SpeedUnits } from '../../../utils/speed';
+import { EXAMPLE_SPEED_MPS, formatSpeed, type SpeedUnits } from '../../../utils/speed';
 import {
   createStepListSchema,
   createTargetSpeedSchema,
@@ -20,8 +20,6 @@ export type DraftSchemas = {
   steps: z.ZodType<WorkoutStep[], StepDraft[]>;
   workout: z.ZodType<WorkoutContent, WorkoutDraft>;
 };
-
-const EXAMPLE_SPEED_MPS = 4;
 
 /** Reports `formatError` when `parseEntry` returns undefined. */
 function createEntrySchema<Entry, Value>(

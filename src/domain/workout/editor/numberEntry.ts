@@ -2,8 +2,8 @@ import { roundToDecimals } from '../../../utils/math';
 import {
   calculateSpeedMps,
   formatSpeed,
-  KMH_PER_MPS,
   PACE_DISTANCE_M,
+  UNITS_PER_MPS,
   type SpeedUnits,
 } from '../../../utils/speed';
 import { parseTargetTime } from '../../race/timeEntry';
@@ -42,13 +42,12 @@ export function parseSpeedMps(text: string, units: SpeedUnits): number | undefin
   }
   const entry = normalizeEntry(text);
   if (!DECIMAL_PATTERN.test(entry)) return undefined;
-  const speed = Number(entry.replace(',', '.'));
-  return units === 'kmh' ? speed / KMH_PER_MPS : speed;
+  return Number(entry.replace(',', '.')) / UNITS_PER_MPS[units];
 }
 
 /** Keeps two decimals, so that a speed typed as "4.25" is shown as typed. */
 export function formatSpeedEntry(speedMps: number | null, units: SpeedUnits): string {
   if (speedMps === null) return '';
   if (units === 'per500') return formatSpeed(speedMps, units);
-  return String(roundToDecimals(units === 'kmh' ? speedMps * KMH_PER_MPS : speedMps, 2));
+  return String(roundToDecimals(speedMps * UNITS_PER_MPS[units], 2));
 }

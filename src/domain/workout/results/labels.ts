@@ -1,6 +1,7 @@
 import { MISSING_VALUE } from '../../../utils/text';
 import { formatStepValue } from '../stepFormat';
 import type { WorkoutSession } from '../types';
+import { listWorkSteps } from '../workSteps';
 import { ZONES } from '../zones';
 import type { EffortComparison } from './efforts';
 import type { SessionSummary } from './sessionSummary';
@@ -8,7 +9,7 @@ import type { SessionSummary } from './sessionSummary';
 export const INCOMPLETE_EFFORT_LABEL = 'Cut short';
 
 function countPlannedEfforts({ steps }: WorkoutSession): number {
-  return steps.filter((step) => step.type === 'work').length;
+  return listWorkSteps(steps).length;
 }
 
 export function getOutcomeLabel({ status }: WorkoutSession): string {

@@ -4,15 +4,13 @@ import { formatSpeedWithUnit, SPEED_UNIT_SYMBOLS, type SpeedUnits } from '../../
 import { formatClockTime } from '../../../utils/time';
 import { createElapsedTimeAxis, createSpeedAxis } from '../../chart/axes';
 import { downsamplePoints } from '../../chart/downsample';
-import type { Chart, ChartPoint } from '../../chart/types';
+import type { ChartPoint, TitledChart } from '../../chart/types';
 import type { TrackPoint } from '../../tracking/types';
 import type { WorkoutSession } from '../types';
 import { listEfforts } from './efforts';
 
 /** `blur` applies three moving averages of this radius, in place. */
 const SMOOTHING_RADIUS = 1;
-
-type SessionChart = { title: string; chart: Chart; describePoint: (point: ChartPoint) => string };
 
 /** Returns smoothed speed by elapsed time, in at most `MAX_DRAWN_POINT_COUNT` points. */
 export function listSpeedPoints(trackPoints: readonly TrackPoint[]): ChartPoint[] {
@@ -26,7 +24,7 @@ export function createSessionChart(
   session: WorkoutSession,
   points: ChartPoint[],
   units: SpeedUnits,
-): SessionChart | null {
+): TitledChart | null {
   if (points.length < 2) return null;
   const speedsMps = points.map((point) => point.y);
   const ranges = listEfforts(session).map(({ startMs, durationMs }) => ({
