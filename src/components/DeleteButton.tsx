@@ -37,7 +37,7 @@ export function DeleteButton({ noun, message, deletion }: DeleteButtonProps): Re
           accent="red"
           title={`Delete this ${noun}?`}
           message={message}
-          actions={[{ label: 'Delete', variant: 'destructive', onPress: handleConfirm }]}
+          action={{ label: 'Delete', variant: 'destructive', onPress: handleConfirm }}
           onCancel={() => setIsConfirming(false)}
         />
       )}

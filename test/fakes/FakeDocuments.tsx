@@ -16,7 +16,6 @@ export class FakeDocuments implements Documents {
   files = new Map<string, string>();
   sharedFiles: { filePath: string; mimeType: string; content: string }[] = [];
   pickedFile: PickedFile | null = null;
-  printError: Error | null = null;
   canShare = true;
 
   PdfView = ({ filePath }: PdfViewProps) => (
@@ -24,7 +23,6 @@ export class FakeDocuments implements Documents {
   );
 
   async printPdf(html: string, filePath: string) {
-    if (this.printError) throw this.printError;
     this.files.set(filePath, html);
   }
 

@@ -4,7 +4,6 @@ import type { Voice } from '../../src/services/voice/Voice';
 export class FakeVoice implements Voice {
   spokenLines: string[] = [];
   lastRate: number | null = null;
-  isSessionActive = false;
   /** Counts utterances that started while another was playing. */
   overlapCount = 0;
   /** 0 completes at once; `Infinity` never completes. */
@@ -15,9 +14,7 @@ export class FakeVoice implements Voice {
 
   async initializeEngine() {}
 
-  async setSessionActive(isActive: boolean) {
-    this.isSessionActive = isActive;
-  }
+  async setSessionActive() {}
 
   async speakText(text: string, rate: number) {
     if (this.speechError) throw this.speechError;

@@ -29,7 +29,7 @@ export async function startStoreRace({
   stores.profile.updateProfile(profile);
   await jest.advanceTimersByTimeAsync(setupDurationMs);
 
-  await stores.race.armRace({
+  stores.race.armRace({
     distanceM: 1000,
     boatClass: 'K1',
     targetMs: 260_000,

@@ -22,13 +22,13 @@ function describeGps({ status, accuracyM }: GpsState): string {
 }
 
 /** Enabled only with a good fix. It rechecks the permission, because "Allow Once" expires. */
-export function StartButton({ onStart }: { onStart: () => void | Promise<void> }): ReactNode {
+export function StartButton({ onStart }: { onStart: () => void }): ReactNode {
   const { gps } = useStores();
   const isReady = useGpsState((state) => state.status === 'good');
   const description = useGpsState(describeGps);
   const start = useAction(
     async () => {
-      if (allowsRecording(await gps.refreshAccess())) await onStart();
+      if (allowsRecording(await gps.refreshAccess())) onStart();
     },
     { errorMessage: "Couldn't start. Try again." },
   );

@@ -31,14 +31,12 @@ export function EraseSection(): ReactNode {
           accent="red"
           title="Erase all data?"
           message="Your races, workout history, own workouts, reports, exported files and settings will be deleted from this phone. Only a backup saved somewhere else can bring them back."
-          actions={[
-            {
-              label: 'Erase everything',
-              variant: 'destructive',
-              isBusy: erasure.isPending,
-              onPress: erasure.runAction,
-            },
-          ]}
+          action={{
+            label: 'Erase everything',
+            variant: 'destructive',
+            isBusy: erasure.isPending,
+            onPress: erasure.runAction,
+          }}
           onCancel={() => setIsConfirming(false)}
         />
       )}

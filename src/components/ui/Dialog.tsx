@@ -15,7 +15,7 @@ type DialogProps = {
   accent?: Accent;
   title: string;
   message: string;
-  actions: ButtonProps[];
+  action: ButtonProps;
   cancelLabel?: string;
   onCancel: () => void;
 };
@@ -26,7 +26,7 @@ export function Dialog({
   accent,
   title,
   message,
-  actions,
+  action,
   cancelLabel = 'Cancel',
   onCancel,
 }: DialogProps): ReactNode {
@@ -41,9 +41,7 @@ export function Dialog({
           </AppText>
           <AppText tone="secondary">{message}</AppText>
         </ScrollView>
-        {actions.map((action) => (
-          <Button key={action.label} {...action} />
-        ))}
+        <Button {...action} />
         <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
       </View>
     </ModalLayer>

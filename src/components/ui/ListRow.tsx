@@ -19,7 +19,6 @@ export type ListRowProps = {
   /** Replaces the chevron of a pressable row. */
   accessory?: ReactNode;
   onPress?: () => void;
-  isDisabled?: boolean;
 };
 
 export function ListRow({
@@ -30,7 +29,6 @@ export function ListRow({
   value,
   accessory,
   onPress,
-  isDisabled,
 }: ListRowProps): ReactNode {
   const { isNarrow } = useCompactLayout();
   const valueText = value !== undefined && (
@@ -62,7 +60,7 @@ export function ListRow({
     <Touchable
       aria-label={value === undefined ? title : `${title}, ${value}`}
       accessibilityHint={description}
-      disabled={isDisabled}
+
       onPress={() => onPress()}
       style={styles.row}
     >

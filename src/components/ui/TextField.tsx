@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -6,7 +6,7 @@ import { RADII } from '../../theme/layout';
 import { FONTS, MAX_FONT_SCALE } from '../../theme/typography';
 import { Field, type FieldProps } from './Field';
 
-type TextFieldProps = TextInputProps & FieldProps & { ref?: Ref<TextInput> };
+type TextFieldProps = TextInputProps & FieldProps;
 
 export function TextField({
   label,

@@ -15,7 +15,6 @@ import {
 
 export const BACKUP_FORMAT = 'splitwater-backup';
 export const BACKUP_VERSION = 1;
-/** Ten years of daily two-hour workouts take about 1.4 GB. */
 export const MAX_BACKUP_SIZE_GB = 8;
 
 /** The first line of a backup. */

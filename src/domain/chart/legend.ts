@@ -11,10 +11,11 @@ const SQUARE_PATH_DATA = 'M2,1H14V13H2Z';
 type LegendEntry = { label: string; swatch: ChartShape };
 
 export function listLegendEntries(chart: Chart, styles: ChartStyles): LegendEntry[] {
-  const { series, comparisonSeries = [], referenceLine, bands, highlight } = chart;
+  const { series, comparisonSeries, referenceLine, bands, highlight } = chart;
   const entries = [{ label: series.label, swatch: createPath(LINE_PATH_DATA, styles.series) }];
-  for (const { label } of comparisonSeries) {
-    entries.push({ label, swatch: createPath(LINE_PATH_DATA, styles.comparison) });
+  if (comparisonSeries) {
+    const swatch = createPath(LINE_PATH_DATA, styles.comparison);
+    entries.push({ label: comparisonSeries.label, swatch });
   }
   if (referenceLine) {
     const swatch = createPath(LINE_PATH_DATA, styles.reference);

@@ -78,14 +78,14 @@ export function createChartShapes(
   layout: ChartLayout,
   styles: ChartStyles,
 ): ChartShape[] {
-  const { comparisonSeries = [], referenceLine, highlight } = chart;
+  const { comparisonSeries, referenceLine, highlight } = chart;
   return [
     ...createAxisShapes(chart, layout, styles),
     ...createFillShapes(chart, layout, styles),
     ...(referenceLine ? [createHorizontalLine(referenceLine.y, layout, styles.reference)] : []),
-    ...comparisonSeries.map(({ points }) =>
-      createPath(buildPathData(points, layout), styles.comparison),
-    ),
+    ...(comparisonSeries
+      ? [createPath(buildPathData(comparisonSeries.points, layout), styles.comparison)]
+      : []),
     ...createSeriesShapes(chart, layout, styles),
     ...(highlight ? [createCircle(highlight.point, layout, styles.highlight)] : []),
   ];

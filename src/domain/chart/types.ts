@@ -16,8 +16,8 @@ export type Chart = {
   yAxis: Axis;
   /** Drawn as a heavy line over a tinted area. Touching the chart selects one of its points. */
   series: ChartSeries;
-  /** Drawn as thin lines behind `series`. */
-  comparisonSeries?: ChartSeries[];
+  /** Drawn as a thin line behind `series`. */
+  comparisonSeries?: ChartSeries;
   /** A dashed horizontal line. */
   referenceLine?: { label: string; y: number };
   /** Shaded ranges of the x axis, which replace the tinted area. */

@@ -4,8 +4,7 @@ export type RaceDistanceM = (typeof RACE_DISTANCES_M)[number];
 export const BOAT_CLASSES = ['K1', 'K2', 'K4', 'C1', 'C2', 'C4'] as const;
 export type BoatClass = (typeof BOAT_CLASSES)[number];
 
-export const RACE_STATUSES = ['armed', 'running', 'finished', 'aborted'] as const;
-export type RaceStatus = (typeof RACE_STATUSES)[number];
+export type RaceStatus = 'armed' | 'running' | 'finished' | 'aborted';
 
 export const PACING_PATTERNS = ['even', 'positive', 'negative', 'fade'] as const;
 export type PacingPattern = (typeof PACING_PATTERNS)[number];

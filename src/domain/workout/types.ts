@@ -21,8 +21,7 @@ export const INTENSITY_ZONES = [
 ] as const;
 export type IntensityZone = (typeof INTENSITY_ZONES)[number];
 
-export const SESSION_STATUSES = ['running', 'paused', 'completed', 'abandoned'] as const;
-export type SessionStatus = (typeof SESSION_STATUSES)[number];
+export type SessionStatus = 'running' | 'paused' | 'completed' | 'abandoned';
 
 export type WorkoutStep = {
   /** Index in `Workout.steps`. */

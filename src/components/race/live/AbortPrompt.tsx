@@ -14,7 +14,7 @@ export function AbortPrompt({ isLocked }: { isLocked: boolean }): ReactNode {
       accent="amber"
       title="Abort this race?"
       message="There has been no GPS for over a minute. The clock keeps running, and the distance picks up when the signal returns."
-      actions={[{ label: 'Abort race', variant: 'destructive', onPress: race.stopRecording }]}
+      action={{ label: 'Abort race', variant: 'destructive', onPress: race.stopRecording }}
       cancelLabel="Keep racing"
       onCancel={() => setIsDismissed(true)}
     />

@@ -26,9 +26,11 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
       accent="amber"
       title="Discard your changes?"
       message="What you changed in this workout has not been saved."
-      actions={[
-        { label: 'Discard', variant: 'destructive', onPress: () => handleDiscard(blockedAction) },
-      ]}
+      action={{
+        label: 'Discard',
+        variant: 'destructive',
+        onPress: () => handleDiscard(blockedAction),
+      }}
       cancelLabel="Keep editing"
       onCancel={() => setBlockedAction(null)}
     />

@@ -51,7 +51,7 @@ export function createSpeedChart(
       xAxis: createDistanceAxis(markCount * MARK_INTERVAL_M),
       yAxis: createSpeedAxis(speedsMps, units),
       series: { label: 'This race', points },
-      comparisonSeries: bestSeries ? [bestSeries] : [],
+      comparisonSeries: bestSeries ?? undefined,
       referenceLine,
     },
     describePoint({ x, y }, pointIndex) {
