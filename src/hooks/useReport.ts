@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Report, ReportSubject } from '../domain/report/types';
-import { createReport } from '../stores/createReport';
-import { loadReportDocument } from '../stores/queries/reportDocument';
+import { createReport } from '../stores/reports/createReport';
+import { loadReportDocument } from '../stores/reports/reportDocument';
 import { useStores } from './useStores';
 
 /** Prints the report whenever the caller mounts, so that it has the current data and settings. */

@@ -4,7 +4,6 @@ import { Keyboard, type TextInput } from 'react-native';
 import { BackgroundAccessWarning } from '../components/gps/BackgroundAccessWarning';
 import { GpsStatusPill } from '../components/gps/GpsStatusPill';
 import { StartButton } from '../components/gps/StartButton';
-import { useAccessProblem } from '../components/gps/useAccessProblem';
 import {
   BOAT_CLASS_OPTIONS,
   DISTANCE_OPTIONS,
@@ -23,30 +22,12 @@ import { SelectRow } from '../components/ui/SelectRow';
 import { Toolbar } from '../components/ui/Toolbar';
 import { VoiceCheckRow } from '../components/voice/VoiceCheckRow';
 import { parseTargetTime } from '../domain/race/timeEntry';
-import type { RaceDistanceM } from '../domain/race/types';
+import { useAccessProblem } from '../hooks/useAccessProblem';
 import { useGpsWatch } from '../hooks/useGps';
 import { useProfile } from '../hooks/useProfile';
 import { useStores } from '../hooks/useStores';
+import { useTargetText } from '../hooks/useTargetText';
 import type { RootScreenProps } from '../navigation/routes';
-import { formatRaceTime } from '../utils/time';
-
-/** Keeps the typed text of each distance, and stores every valid target in the profile. */
-function useTargetText(distanceM: RaceDistanceM): [string, (text: string) => void] {
-  const { targetMsByDistance, updateProfile } = useProfile();
-  const [textByDistance, setTextByDistance] = useState<Partial<Record<RaceDistanceM, string>>>({});
-  const storedTargetMs = targetMsByDistance[distanceM] ?? null;
-
-  function setTargetText(text: string): void {
-    setTextByDistance({ ...textByDistance, [distanceM]: text });
-    const { timeMs } = parseTargetTime(text);
-    if (timeMs !== undefined && timeMs !== storedTargetMs) {
-      updateProfile({ targetMsByDistance: { ...targetMsByDistance, [distanceM]: timeMs } });
-    }
-  }
-
-  const storedText = storedTargetMs === null ? '' : formatRaceTime(storedTargetMs);
-  return [textByDistance[distanceM] ?? storedText, setTargetText];
-}
 
 export function RaceSetupScreen({ navigation }: RootScreenProps<'RaceSetup'>): ReactNode {
   useGpsWatch();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useAccessProblem } from '../../hooks/useAccessProblem';
 import { Banner } from '../ui/Banner';
-import { useAccessProblem } from './useAccessProblem';
 
 /** Visible while location access blocks a recording. `isLocked` hides its button. */
 export function AccessProblemBanner({ isLocked = false }: { isLocked?: boolean }): ReactNode {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GpsStatus } from '../../domain/tracking/types';
+import { useAccessProblem } from '../../hooks/useAccessProblem';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useGpsState } from '../../hooks/useGps';
 import { useTheme } from '../../hooks/useTheme';
 import type { Accent } from '../../theme/colors';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
-import { useAccessProblem } from './useAccessProblem';
 
 const STATUS_STYLES: Record<GpsStatus | 'off', { label: string; accent: Accent }> = {
   good: { label: 'GPS good', accent: 'green' },

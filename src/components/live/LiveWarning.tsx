@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { useAccessProblem } from '../../hooks/useAccessProblem';
 import { useGpsState } from '../../hooks/useGps';
 import { useStores } from '../../hooks/useStores';
 import { AccessProblemBanner } from '../gps/AccessProblemBanner';
-import { useAccessProblem } from '../gps/useAccessProblem';
 import { Banner } from '../ui/Banner';
 
 type LiveWarningProps = { isGpsLost: boolean; isLocked: boolean };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useAccessProblem } from '../../hooks/useAccessProblem';
 import { useGpsState } from '../../hooks/useGps';
 import { BackgroundAccessWarning } from '../gps/BackgroundAccessWarning';
-import { useAccessProblem } from '../gps/useAccessProblem';
 import { Banner } from '../ui/Banner';
 
 /** The outcome of the permission requests: granted, partly granted or denied. */

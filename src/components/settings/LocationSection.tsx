@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAccessProblem } from '../../hooks/useAccessProblem';
 import { useGpsState } from '../../hooks/useGps';
 import { useStores } from '../../hooks/useStores';
 import type { LocationAccess } from '../../services/location/LocationSource';
-import { useAccessProblem } from '../gps/useAccessProblem';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow, type ListRowProps } from '../ui/ListRow';

@@ -1,11 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  createTrendChart,
-  describeTrendChange,
-  type Trend,
-} from '../../domain/race/analysis/trend';
+import { describeTrendChange, type Trend } from '../../domain/race/analysis/trend';
+import { createTrendChart } from '../../domain/race/analysis/trendChart';
 import { formatResult } from '../../domain/race/labels';
 import { useTodayEpochMs } from '../../hooks/useTodayEpochMs';
 import { formatDate } from '../../utils/date';

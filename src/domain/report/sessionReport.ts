@@ -8,12 +8,13 @@ import {
 } from '../../utils/speed';
 import { formatClockTime, formatRaceTime } from '../../utils/time';
 import { FOCUS_LABELS } from '../workout/labels';
-import { formatEffortResult, type Effort } from '../workout/results/efforts';
+import type { Effort } from '../workout/results/efforts';
 import {
   describeComparison,
   describeMissingEfforts,
   formatDropOff,
   formatEffortCount,
+  formatEffortResult,
   getOutcomeLabel,
   INCOMPLETE_EFFORT_LABEL,
 } from '../workout/results/labels';

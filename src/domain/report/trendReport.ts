@@ -5,12 +5,8 @@ import { MISSING_VALUE } from '../../utils/text';
 import { formatRaceTime, formatSignedSeconds, formatSplitTime } from '../../utils/time';
 import { explainTimeLoss } from '../race/analysis/insights';
 import { compareSplits, selectComparisonRace } from '../race/analysis/splitComparison';
-import {
-  createTrendChart,
-  RECENT_RACE_COUNT,
-  type RaceResult,
-  type Trend,
-} from '../race/analysis/trend';
+import { RECENT_RACE_COUNT, type RaceResult, type Trend } from '../race/analysis/trend';
+import { createTrendChart } from '../race/analysis/trendChart';
 import {
   BOAT_CLASS_NAMES,
   formatCategory,

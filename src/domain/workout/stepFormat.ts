@@ -4,7 +4,7 @@ import { formatClockTime, formatSpokenDuration } from '../../utils/time';
 import type { BoatClass } from '../race/types';
 import { STEP_TYPE_LABELS } from './labels';
 import type { WorkoutStep } from './types';
-import { formatRateGuide, ZONES } from './zones';
+import { getRateRange, ZONES } from './zones';
 
 type StepValue = Pick<WorkoutStep, 'mode' | 'value'>;
 
@@ -21,6 +21,16 @@ export function formatStepLabel(step: StepValue & Pick<WorkoutStep, 'type'>): st
 /** "2 minutes" or "250 metres" */
 export function formatSpokenStepValue({ mode, value }: StepValue): string {
   return mode === 'time' ? formatSpokenDuration(value * 1000) : formatSpokenDistance(value);
+}
+
+/** The step's own rate, "80 spm", otherwise the range of its zone and boat class, "95–115 spm". */
+export function formatRateGuide(
+  step: Pick<WorkoutStep, 'intensity' | 'targetRate'>,
+  boatClass: BoatClass,
+): string {
+  if (step.targetRate !== null) return `${step.targetRate} spm`;
+  const [minRate, maxRate] = getRateRange(step.intensity, boatClass);
+  return `${minRate}–${maxRate} spm`;
 }
 
 /** "1000 m pace · 95–115 spm", followed by the target speed if the step has one. */

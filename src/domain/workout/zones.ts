@@ -1,5 +1,5 @@
 import type { BoatClass } from '../race/types';
-import type { IntensityZone, WorkoutStep } from './types';
+import type { IntensityZone } from './types';
 
 /** Strokes per minute, counting every blade entry. */
 type RateRange = readonly [min: number, max: number];
@@ -40,14 +40,9 @@ export const ZONES: Record<IntensityZone, Zone> = {
 /** Crew boats run at a higher rate than singles in the same zone. */
 const CREW_RATE_OFFSETS: Record<BoatClass, number> = { K1: 0, K2: 5, K4: 10, C1: 0, C2: 5, C4: 10 };
 
-/** The step's own rate, "80 spm", otherwise the range of its zone and boat class, "95–115 spm". */
-export function formatRateGuide(
-  step: Pick<WorkoutStep, 'intensity' | 'targetRate'>,
-  boatClass: BoatClass,
-): string {
-  if (step.targetRate !== null) return `${step.targetRate} spm`;
-  const { kayakRates, canoeRates } = ZONES[step.intensity];
+export function getRateRange(intensity: IntensityZone, boatClass: BoatClass): RateRange {
+  const { kayakRates, canoeRates } = ZONES[intensity];
   const [minRate, maxRate] = boatClass.startsWith('K') ? kayakRates : canoeRates;
   const offset = CREW_RATE_OFFSETS[boatClass];
-  return `${minRate + offset}–${maxRate + offset} spm`;
+  return [minRate + offset, maxRate + offset];
 }

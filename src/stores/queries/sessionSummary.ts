@@ -1,5 +1,3 @@
-import { buildSessionReport } from '../../domain/report/sessionReport';
-import type { ReportDocument, ReportSettings } from '../../domain/report/types';
 import { summarizeSession, type SessionSummary } from '../../domain/workout/results/sessionSummary';
 import type { WorkoutSession } from '../../domain/workout/types';
 import type { Storage } from '../../services/storage/Storage';
@@ -12,14 +10,4 @@ export async function loadSessionSummary(
 ): Promise<SessionSummary | null> {
   const session = pendingSession ?? (await storage.sessions.getSession(sessionId));
   return session && summarizeSession(session, await storage.tracks.listPoints(sessionId));
-}
-
-export async function loadSessionReport(
-  storage: Storage,
-  sessionId: string,
-  settings: ReportSettings,
-): Promise<ReportDocument> {
-  const summary = await loadSessionSummary(storage, sessionId);
-  if (!summary) throw new Error(`sessionId ${sessionId} does not exist`);
-  return buildSessionReport(summary, settings);
 }

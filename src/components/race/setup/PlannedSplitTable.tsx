@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { ComparedSplit } from '../../../domain/race/analysis/splitComparison';
 import { SPLIT_INTERVALS_M, type RaceDistanceM, type Split } from '../../../domain/race/types';
 import { calculateSpeedMps } from '../../../utils/speed';
-import { SplitHeaderRow, SplitRow } from '../summary/SplitRow';
+import { SplitHeaderRow, SplitRow } from '../splits/SplitRow';
 
 type PlannedSplitTableProps = { distanceM: RaceDistanceM; splits: Split[] };
 

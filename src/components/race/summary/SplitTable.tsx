@@ -7,8 +7,8 @@ import type { RaceRecord } from '../../../domain/race/types';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { SplitBarLegend } from './SplitBar';
-import { SplitHeaderRow, SplitRow } from './SplitRow';
+import { SplitBarLegend } from '../splits/SplitBar';
+import { SplitHeaderRow, SplitRow } from '../splits/SplitRow';
 
 type SplitTableProps = { race: RaceRecord; comparisonRace: RaceRecord | null };
 

@@ -3,13 +3,14 @@ import { useFormContext } from 'react-hook-form';
 
 import { STEP_DEFAULTS, type WorkoutDraft } from '../../../domain/workout/editor/draft';
 import { STEP_TYPE_LABELS } from '../../../domain/workout/labels';
+import { formatRateGuide } from '../../../domain/workout/stepFormat';
 import {
   INTENSITY_ZONES,
   STEP_TYPES,
   type IntensityZone,
   type StepType,
 } from '../../../domain/workout/types';
-import { formatRateGuide, ZONES } from '../../../domain/workout/zones';
+import { ZONES } from '../../../domain/workout/zones';
 import { useProfile } from '../../../hooks/useProfile';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { createOptions } from '../../ui/selection';

@@ -8,6 +8,7 @@ import { createWorkoutDraft, type WorkoutDraft } from '../../../domain/workout/e
 import { createDraftSchemas } from '../../../domain/workout/editor/draftSchema';
 import type { Workout } from '../../../domain/workout/types';
 import { useProfile } from '../../../hooks/useProfile';
+import { useSaveWorkout } from '../../../hooks/useSaveWorkout';
 import { SPACING } from '../../../theme/layout';
 import { Button } from '../../ui/Button';
 import { LIST_CONTENT_STYLE, Screen } from '../../ui/Screen';
@@ -17,7 +18,6 @@ import { SortableSteps } from './SortableSteps';
 import { StepListContext } from './StepListContext';
 import { StepListHeader } from './StepListHeader';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
-import { useSaveWorkout } from './useSaveWorkout';
 import { useStepList } from './useStepList';
 import { WorkoutFields } from './WorkoutFields';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { Workout } from '../../../domain/workout/types';
+import { useAccessProblem } from '../../../hooks/useAccessProblem';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useGpsWatch } from '../../../hooks/useGps';
 import { useProfile } from '../../../hooks/useProfile';
 import { useStores } from '../../../hooks/useStores';
 import { StartButton } from '../../gps/StartButton';
-import { useAccessProblem } from '../../gps/useAccessProblem';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 

@@ -6,7 +6,7 @@ import {
   selectTargetComparison,
   type TargetComparison,
 } from '../../../domain/workout/live/selectors';
-import { formatEffortResult } from '../../../domain/workout/results/efforts';
+import { formatEffortResult } from '../../../domain/workout/results/labels';
 import { useProfile } from '../../../hooks/useProfile';
 import { useWorkoutState } from '../../../hooks/useWorkoutState';
 import { formatSpeed, SPEED_UNIT_SYMBOLS } from '../../../utils/speed';

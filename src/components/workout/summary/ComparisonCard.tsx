@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatEffortResult, type EffortComparison } from '../../../domain/workout/results/efforts';
-import { describeComparison, formatDropOff } from '../../../domain/workout/results/labels';
+import type { EffortComparison } from '../../../domain/workout/results/efforts';
+import {
+  describeComparison,
+  formatDropOff,
+  formatEffortResult,
+} from '../../../domain/workout/results/labels';
 import { AppText, type TextTone } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { LargeNumber } from '../../ui/LargeNumber';

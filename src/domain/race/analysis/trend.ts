@@ -3,9 +3,6 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { format } from 'date-fns/format';
 
 import { formatSeconds, roundToTenthMs } from '../../../utils/time';
-import { createDurationAxis } from '../../chart/axes';
-import { createDateAxis } from '../../chart/dateAxis';
-import type { Chart, ChartPoint } from '../../chart/types';
 import { getResultMs } from '../result';
 import type { Race } from '../types';
 
@@ -62,19 +59,4 @@ export function describeTrendChange({ first, changeMs }: Trend, nowEpochMs: numb
   const date = format(startedAt, isWithinYear ? 'd MMM' : 'MMM yyyy');
   if (changeMs === 0) return `No change since ${date}`;
   return `${formatSeconds(changeMs)} s ${changeMs < 0 ? 'faster' : 'slower'} since ${date}`;
-}
-
-function convertToPoint({ race, resultMs }: RaceResult): ChartPoint {
-  return { x: race.startedAt, y: resultMs };
-}
-
-/** The points have the indexes of `trend.results`. */
-export function createTrendChart({ results, first, latest, best }: Trend): Chart {
-  return {
-    xAxis: createDateAxis(first.race.startedAt, latest.race.startedAt),
-    yAxis: createDurationAxis(results.map((result) => result.resultMs)),
-    series: { label: 'Lower is faster', points: results.map(convertToPoint) },
-    hasMarkers: true,
-    highlight: { label: 'Best', point: convertToPoint(best) },
-  };
 }

@@ -1,8 +1,6 @@
 import { greatest, group, sum } from 'd3-array';
 
-import { formatMetres } from '../../../utils/distance';
 import { calculateSpeedMps } from '../../../utils/speed';
-import { formatRaceTime } from '../../../utils/time';
 import type { StepResult, WorkoutSession, WorkoutStep } from '../types';
 
 /** The result of a work step. `number` starts at 1, and `startMs` is an elapsed time. */
@@ -56,9 +54,4 @@ export function compareEfforts(allEfforts: readonly Effort[]): EffortComparison 
   if (!bestEffort || !lastEffort) return null;
   const dropOffFraction = 1 - lastEffort.meanSpeedMps / bestEffort.meanSpeedMps;
   return { efforts, bestEffort, dropOffFraction };
-}
-
-/** The quantity that the step leaves open: "1:02.5" for a distance, "50 m" for a time. */
-export function formatEffortResult({ step, durationMs, distanceM }: Effort): string {
-  return step.mode === 'distance' ? formatRaceTime(durationMs) : formatMetres(distanceM);
 }

@@ -1,9 +1,11 @@
+import { formatMetres } from '../../../utils/distance';
 import { MISSING_VALUE } from '../../../utils/text';
+import { formatRaceTime } from '../../../utils/time';
 import { formatStepValue } from '../stepFormat';
 import type { WorkoutSession } from '../types';
 import { listWorkSteps } from '../workSteps';
 import { ZONES } from '../zones';
-import type { EffortComparison } from './efforts';
+import type { Effort, EffortComparison } from './efforts';
 import type { SessionSummary } from './sessionSummary';
 
 export const INCOMPLETE_EFFORT_LABEL = 'Cut short';
@@ -21,6 +23,11 @@ export function formatEffortCount({ session, efforts }: SessionSummary): string 
   const plannedCount = countPlannedEfforts(session);
   const completeCount = efforts.filter((effort) => effort.isComplete).length;
   return plannedCount === 0 ? MISSING_VALUE : `${completeCount} of ${plannedCount}`;
+}
+
+/** Formats `durationMs` for a distance step, and `distanceM` for a time step. */
+export function formatEffortResult({ step, durationMs, distanceM }: Effort): string {
+  return step.mode === 'distance' ? formatRaceTime(durationMs) : formatMetres(distanceM);
 }
 
 /** "3.2%" */

@@ -1,8 +1,5 @@
-import {
-  calculateTrend,
-  createTrendChart,
-  describeTrendChange,
-} from '../../../../src/domain/race/analysis/trend';
+import { calculateTrend, describeTrendChange } from '../../../../src/domain/race/analysis/trend';
+import { createTrendChart } from '../../../../src/domain/race/analysis/trendChart';
 import { createRaceSeriesFixture } from '../../../fixtures/pacedRaces';
 import { createAbortedRaceFixture, createRaceFixture } from '../../../fixtures/races';
 

@@ -1,6 +1,6 @@
-import type { ReportDocument } from '../../src/domain/report/types';
-import { createReport } from '../../src/stores/createReport';
-import { createFakeServices } from '../fakes/createFakeServices';
+import type { ReportDocument } from '../../../src/domain/report/types';
+import { createReport } from '../../../src/stores/reports/createReport';
+import { createFakeServices } from '../../fakes/createFakeServices';
 
 const DOCUMENT: ReportDocument = {
   raceIds: ['a'],

@@ -1,7 +1,6 @@
 import type { ReportDocument, ReportSubject } from '../../domain/report/types';
 import type { AppStores } from '../appStores';
-import { loadRaceReport, loadTrendReport } from './raceReports';
-import { loadSessionReport } from './sessionSummary';
+import { loadRaceReport, loadSessionReport, loadTrendReport } from './loadReports';
 
 /** Builds the report with the current settings, after writing its recording if that is pending. */
 export async function loadReportDocument(

@@ -1,6 +1,6 @@
-import type { Report, ReportDocument } from '../domain/report/types';
-import { REPORTS_DIRECTORY } from '../services/documents/Documents';
-import type { Services } from '../services/Services';
+import type { Report, ReportDocument } from '../../domain/report/types';
+import { REPORTS_DIRECTORY } from '../../services/documents/Documents';
+import type { Services } from '../../services/Services';
 
 function getRecordingKey({ sessionId, raceIds }: Report | ReportDocument): string {
   return sessionId ?? raceIds.join();

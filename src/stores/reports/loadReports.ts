@@ -1,10 +1,12 @@
 import type { RaceCategory } from '../../domain/race/types';
 import { buildRaceReport } from '../../domain/report/raceReport';
+import { buildSessionReport } from '../../domain/report/sessionReport';
 import { buildTrendReport } from '../../domain/report/trendReport';
 import type { ReportDocument, ReportSettings } from '../../domain/report/types';
 import type { Storage } from '../../services/storage/Storage';
-import { loadRaceSummary } from './raceSummary';
-import { loadTrendSummary } from './trendSummary';
+import { loadRaceSummary } from '../queries/raceSummary';
+import { loadSessionSummary } from '../queries/sessionSummary';
+import { loadTrendSummary } from '../queries/trendSummary';
 
 export async function loadRaceReport(
   storage: Storage,
@@ -27,4 +29,14 @@ export async function loadTrendReport(
     throw new Error(`category ${JSON.stringify(category)} has no finished race`);
   }
   return buildTrendReport({ ...summary, bestRace }, settings);
+}
+
+export async function loadSessionReport(
+  storage: Storage,
+  sessionId: string,
+  settings: ReportSettings,
+): Promise<ReportDocument> {
+  const summary = await loadSessionSummary(storage, sessionId);
+  if (!summary) throw new Error(`sessionId ${sessionId} does not exist`);
+  return buildSessionReport(summary, settings);
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import type { WorkoutContent } from '../../../domain/workout/editor/draftSchema';
-import type { Workout } from '../../../domain/workout/types';
-import { useStorageAction, type Action } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useOpenCustomWorkout } from '../../../hooks/useOpenCustomWorkout';
-import { useServices } from '../../../hooks/useStores';
+import type { WorkoutContent } from '../domain/workout/editor/draftSchema';
+import type { Workout } from '../domain/workout/types';
+import { useStorageAction, type Action } from './useAction';
+import { useAppNavigation } from './useAppNavigation';
+import { useOpenCustomWorkout } from './useOpenCustomWorkout';
+import { useServices } from './useStores';
 
 /** Updates `workout`, or creates a workout without it, and then shows the detail. */
 export function useSaveWorkout(workout?: Workout): Action<WorkoutContent> & { isSaved: boolean } {

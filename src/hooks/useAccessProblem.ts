@@ -1,7 +1,7 @@
-import { useGpsState } from '../../hooks/useGps';
-import { useStores } from '../../hooks/useStores';
-import { allowsRecording } from '../../services/location/LocationSource';
-import type { ButtonProps } from '../ui/Button';
+import type { ButtonProps } from '../components/ui/Button';
+import { allowsRecording } from '../services/location/LocationSource';
+import { useGpsState } from './useGps';
+import { useStores } from './useStores';
 
 const PROBLEM_TEXTS = {
   undetermined: {
