@@ -5,8 +5,7 @@ import type { AppStores } from '../../src/stores/appStores';
 import type { FakeLocationSource } from '../services/FakeLocationSource';
 import { translateTrack } from '../tracks/course';
 import type { SimulatorState } from './createSimulator';
-import { calculateRaceEffort } from './paddlerModel';
-import { calculateWorkoutEffort } from './workoutEffort';
+import { calculateRaceSpeedFraction, calculateWorkoutSpeedFraction } from './paddlerModel';
 
 /** A movement start needs the track to play while the race is still armed. */
 function isTrackDue(race: RaceState | null): boolean {
@@ -21,16 +20,16 @@ export function driveBoat(
   settings: StoreApi<SimulatorState>,
   { race, workout }: AppStores,
 ): void {
-  function calculateEffort(): number {
+  function calculateSpeedFraction(): number {
     const workoutState = workout.getState().recording;
-    if (workoutState && workout.isRecording()) return calculateWorkoutEffort(workoutState);
+    if (workoutState && workout.isRecording()) return calculateWorkoutSpeedFraction(workoutState);
     const { recording, nowMs } = race.getState();
-    return recording ? calculateRaceEffort(recording, nowMs) : 0;
+    return recording ? calculateRaceSpeedFraction(recording, nowMs) : 0;
   }
 
   function updateSpeed(): void {
     const { speedMps, isSpeedConstant } = settings.getState();
-    location.setSpeed(isSpeedConstant ? speedMps : speedMps * calculateEffort());
+    location.setSpeed(isSpeedConstant ? speedMps : speedMps * calculateSpeedFraction());
   }
 
   settings.subscribe(updateSpeed);

@@ -43,6 +43,7 @@ async function saveRaceSeries(
       id: `sample-${config.distanceM}-${config.boatClass}-${raceIndex}`,
       startedAt: subDays(latestDate, raceIndex * DAYS_BETWEEN_RACES).getTime(),
       speedMps: speedMps * (1 - 0.006 * raceIndex - 0.005 * (raceIndex % 3)),
+      seed: raceIndex,
     });
     const officialMs = raceIndex === REGATTA_RACE_INDEX ? record.elapsedMs + 420 : null;
     await repositories.races.saveRace({ ...record, officialMs, notes: NOTES[raceIndex] ?? '' });
@@ -57,6 +58,7 @@ async function saveSessions(repositories: Repositories, latestDate: Date): Promi
       workout,
       startedAt: subDays(latestDate, sessionIndex * DAYS_BETWEEN_SESSIONS).getTime(),
       speedMps: 3.9,
+      seed: sessionIndex,
     });
     await repositories.sessions.saveSession(session);
     await repositories.tracks.appendPoints(session.id, points);

@@ -27,9 +27,9 @@ export function createRaceStore(dependencies: RecorderDependencies): RaceStore {
     saveRecord: (repositories, record) => repositories.races.saveRace(record),
   });
 
-  async function applyOwnProfile(raceId: string, category: RaceCategory): Promise<void> {
+  async function applyLearnedPacingProfile(raceId: string, category: RaceCategory): Promise<void> {
     const pacingProfile = await loadPacingProfile(dependencies.services.storage, category);
-    recorder.dispatchEvent(() => ({ type: 'profileLoaded', raceId, pacingProfile }));
+    recorder.dispatchEvent(() => ({ type: 'pacingProfileLoaded', raceId, pacingProfile }));
   }
 
   return {
@@ -42,7 +42,7 @@ export function createRaceStore(dependencies: RecorderDependencies): RaceStore {
         createRaceState({ ...config, id, pacingProfile }, nowMs, epochMs),
       );
       // If the history cannot be read, the race keeps the default profile.
-      void ignoreRejection(applyOwnProfile(id, config));
+      void ignoreRejection(applyLearnedPacingProfile(id, config));
     },
 
     startArmedRace: () => recorder.dispatchEvent((nowMs) => ({ type: 'start', nowMs })),

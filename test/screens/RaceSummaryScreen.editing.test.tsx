@@ -20,7 +20,7 @@ describe('official time', () => {
     expect(screen.getByText('GPS time 4:10.0')).toBeOnTheScreen();
   });
 
-  it('determines the goal delta', async () => {
+  it('determines the target delta', async () => {
     await openRaceSummary({ races: [createRaceFixture({ targetMs: 251_000 })] });
 
     await saveOfficialTime('4:12.4');

@@ -12,10 +12,10 @@ import { useTheme } from '../../hooks/useTheme';
 import { clampValue } from '../../utils/math';
 import { ChartShapes } from './ChartShapes';
 
-const CHART_HEIGHT = 184;
-const INITIAL_WIDTH = 246;
+const CHART_HEIGHT_PX = 184;
+const INITIAL_WIDTH_PX = 246;
 /** A drag scrubs the chart if it first passes this distance horizontally, and scrolls otherwise. */
-const DRAG_THRESHOLD = 8;
+const DRAG_THRESHOLD_PX = 8;
 /** A screen reader crosses the chart in at most this many steps. */
 const MAX_ACCESSIBILITY_STEP_COUNT = 50;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -38,10 +38,10 @@ export function LineChart({
   onSelect,
 }: LineChartProps): ReactNode {
   const { colors } = useTheme();
-  const { width, onLayout } = useLayoutSize({ width: INITIAL_WIDTH, height: CHART_HEIGHT });
+  const { width, onLayout } = useLayoutSize({ width: INITIAL_WIDTH_PX, height: CHART_HEIGHT_PX });
   const chartStyles = useMemo(() => createChartStyles(colors), [colors]);
   const layout = useMemo(
-    () => calculateChartLayout(chart, { width, height: CHART_HEIGHT }),
+    () => calculateChartLayout(chart, { width, height: CHART_HEIGHT_PX }),
     [chart, width],
   );
   // Memoized so that scrubbing renders only the selection.
@@ -65,13 +65,13 @@ export function LineChart({
   const panGesture = Gesture.Pan()
     .withTestId('chart-pan')
     .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .activeOffsetX([-DRAG_THRESHOLD_PX, DRAG_THRESHOLD_PX])
+    .failOffsetY([-DRAG_THRESHOLD_PX, DRAG_THRESHOLD_PX])
     .onUpdate(selectNearestPoint);
   const tapGesture = Gesture.Tap()
     .withTestId('chart-tap')
     .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD)
+    .maxDistance(DRAG_THRESHOLD_PX)
     .onStart(selectNearestPoint);
 
   return (
@@ -85,7 +85,7 @@ export function LineChart({
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={onLayout}
       >
-        <Svg width={width} height={CHART_HEIGHT}>
+        <Svg width={width} height={CHART_HEIGHT_PX}>
           {plot}
           {selectedPoint && (
             <ChartShapes shapes={createSelectionShapes(selectedPoint, layout, chartStyles)} />

@@ -16,8 +16,8 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 const HOLD_DURATION_MS = 1500;
-/** A wet finger slides while it presses. */
-const MAX_FINGER_TRAVEL = 80;
+/** Pointer movement tolerated during the long press, which a wet screen increases. */
+const MAX_POINTER_TRAVEL_PX = 80;
 // The progress is information, so it also animates when the user has reduced motion.
 const PROGRESS_TIMING = {
   duration: HOLD_DURATION_MS,
@@ -41,7 +41,7 @@ export function HoldButton({ label, onComplete, isCompact = false }: HoldButtonP
     .withTestId('hold-button')
     .runOnJS(true)
     .minDuration(HOLD_DURATION_MS)
-    .maxDistance(MAX_FINGER_TRAVEL)
+    .maxDistance(MAX_POINTER_TRAVEL_PX)
     .shouldCancelWhenOutside(false)
     .onBegin(() => progress.set(withTiming(1, PROGRESS_TIMING)))
     .onStart(() => onComplete())

@@ -12,7 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 const REQUIRED_TRAVEL_FRACTION = 0.85;
-const MAX_VERTICAL_TRAVEL = 70;
+const MAX_VERTICAL_TRAVEL_PX = 70;
 
 /**
  * Requires a drag that starts on the handle, stays level and is released at the far end. Water
@@ -30,7 +30,7 @@ export function UnlockSlider({ onUnlock }: { onUnlock: () => void }): ReactNode 
     .onUpdate(({ translationX }) => offset.set(clampValue(translationX, 0, maxOffset)))
     .onEnd(({ translationX, translationY }, isReleased) => {
       const isAtEnd = translationX >= maxOffset * REQUIRED_TRAVEL_FRACTION;
-      if (isReleased && isAtEnd && Math.abs(translationY) <= MAX_VERTICAL_TRAVEL) onUnlock();
+      if (isReleased && isAtEnd && Math.abs(translationY) <= MAX_VERTICAL_TRAVEL_PX) onUnlock();
     })
     .onFinalize(() => offset.set(withTiming(0)));
 

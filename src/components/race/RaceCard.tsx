@@ -12,7 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
-import { GoalBadge } from './GoalBadge';
+import { TargetBadge } from './TargetBadge';
 
 type RaceCardProps = { race: Race; isBest: boolean };
 
@@ -31,7 +31,7 @@ export function RaceCard({ race, isBest }: RaceCardProps): ReactNode {
           <AppText variant="heading">
             {race.status === 'finished' ? formatResult(race) : formatMetres(race.coveredM)}
           </AppText>
-          <GoalBadge race={race} />
+          <TargetBadge race={race} />
         </Row>
         <AppText variant="caption" tone="secondary">
           {date} · {formatCategory(race)}

@@ -4,7 +4,7 @@ import type { TrackPoint } from '../tracking/types';
 import { MAX_DISTANCE_M, MAX_DURATION_MS } from './recordSchemas';
 
 const POINT_ROW_LENGTH = 7;
-const MAX_SPEED_MPS = 1000;
+const MAX_STORED_SPEED_MPS = 1000;
 
 /** A track point without its field names, which would double the size of a backup. */
 export type PointRow = [
@@ -40,7 +40,7 @@ function isPointRow(row: unknown): boolean {
     isInRange(lat, -90, 90) &&
     isInRange(lon, -180, 180) &&
     isInRange(accuracyM, 0, MAX_DISTANCE_M) &&
-    isInRange(speedMps, 0, MAX_SPEED_MPS) &&
+    isInRange(speedMps, 0, MAX_STORED_SPEED_MPS) &&
     isInRange(cumDistM, 0, MAX_DISTANCE_M)
   );
 }

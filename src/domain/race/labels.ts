@@ -39,7 +39,7 @@ export function formatResult(race: Race): string {
 }
 
 /** "3.2 s ahead", "1.4 s behind" or "On target". */
-export function formatGoalDelta(deltaMs: number): string {
+export function formatTargetDelta(deltaMs: number): string {
   if (roundToTenthMs(deltaMs) === 0) return 'On target';
   return `${formatSeconds(deltaMs)} s ${deltaMs < 0 ? 'ahead' : 'behind'}`;
 }

@@ -11,8 +11,8 @@ import { selectComparisonRace } from '../race/analysis/splitComparison';
 import {
   BOAT_CLASS_NAMES,
   formatCategory,
-  formatGoalDelta,
   formatResult,
+  formatTargetDelta,
   getResultLabel,
 } from '../race/labels';
 import { calculateAverageSpeedMps, calculateTargetDeltaMs } from '../race/result';
@@ -44,7 +44,7 @@ function createTargetMetric(race: Race): ReportMetric {
   return {
     label: 'Target',
     value: formatRaceTime(race.targetMs),
-    detail: deltaMs === null ? undefined : formatGoalDelta(deltaMs),
+    detail: deltaMs === null ? undefined : formatTargetDelta(deltaMs),
   };
 }
 

@@ -3,7 +3,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Race } from '../../domain/race/types';
 import type { Storage } from '../../services/storage/Storage';
 
-const RECENT_RACE_COUNT = 3;
+const HOME_RACE_COUNT = 3;
 
 export type HomeSummary = {
   recentRaces: Race[];
@@ -18,7 +18,7 @@ export async function loadHomeSummary(
   todayEpochMs: number,
 ): Promise<HomeSummary> {
   return {
-    recentRaces: await storage.races.listRaces({ limit: RECENT_RACE_COUNT }),
+    recentRaces: await storage.races.listRaces({ limit: HOME_RACE_COUNT }),
     bestRaces: await storage.races.listBestRaces(),
     weekDistanceM: await storage.getTotalDistanceM(startOfISOWeek(todayEpochMs).getTime()),
     customWorkoutCount: await storage.workouts.countCustomWorkouts(),

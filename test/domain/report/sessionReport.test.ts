@@ -28,6 +28,7 @@ it('draws the speed chart as inline SVG', () => {
     workout: createWorkoutFixture(),
     startedAt: Date.now(),
     speedMps: 4,
+    seed: 1,
   });
 
   expect(buildReport(session, points).html).toContain('Speed by time · km/h</h2><figure><svg');

@@ -10,7 +10,7 @@ it('shows the empty state without races', async () => {
   expect(screen.getByText('No races yet — start your first race.')).toBeOnTheScreen();
 });
 
-it('lists the last three races with their goal deltas', async () => {
+it('lists the last three races with their target deltas', async () => {
   const races = [1, 2, 3, 4].map((day) =>
     createRaceFixture({
       id: `race-${day}`,

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useStores } from '../../../hooks/useStores';
 import { Dialog } from '../../ui/Dialog';
 
-/** Mounted once per prolonged loss of GPS. It waits behind the touch lock. */
+/** Mounted once per prolonged loss of GPS. Hidden while `isLocked`. */
 export function AbortPrompt({ isLocked }: { isLocked: boolean }): ReactNode {
   const { race } = useStores();
   const [isDismissed, setIsDismissed] = useState(false);

@@ -15,7 +15,7 @@ import { Badge } from '../../ui/Badge';
 import { HeroCard } from '../../ui/HeroCard';
 import { LargeNumber } from '../../ui/LargeNumber';
 import { Row } from '../../ui/Row';
-import { GoalBadge } from '../GoalBadge';
+import { TargetBadge } from '../TargetBadge';
 
 function listDetails(race: Race, units: SpeedUnits): string[] {
   const { finishedMs, officialMs, targetMs, coveredM } = race;
@@ -42,7 +42,7 @@ export function ResultHero({ race, isBest }: { race: Race; isBest: boolean }): R
         {formatResult(race)}
       </LargeNumber>
       <Row gap={6} isWrapping>
-        <GoalBadge race={race} />
+        <TargetBadge race={race} />
         {isBest && <Badge accent="amber" icon="trophy" label="Personal best" />}
         {race.pacingPattern && <Badge label={PACING_PATTERN_LABELS[race.pacingPattern]} />}
       </Row>

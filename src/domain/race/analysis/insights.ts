@@ -9,7 +9,7 @@ const QUARTER_NAMES = ['first', 'second', 'third', 'last'];
 /** A loss below this fraction of the average quarter time is within GPS error. */
 const MIN_LOSS_FRACTION = 0.005;
 
-/** A finding in the paddler's words. */
+/** User-facing text that explains a result. */
 export type Insight = { title: string; text: string };
 
 function describePattern(pattern: PacingPattern, quarterTimesMs: QuarterTimesMs): string {

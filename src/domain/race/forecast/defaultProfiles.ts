@@ -6,15 +6,19 @@ import { createPacingProfile, type PacingProfile } from './pacingProfile';
 import regattaSectionTimes from './regattaSectionTimes.json';
 
 /** Time of the first section from a standing start, relative to the mean section. */
-const STANDING_START_TIME = 1.4;
+const STANDING_START_TIME_RATIO = 1.4;
 /** Increase in section time from the start to the finish of a long race. */
-const LONG_RACE_FADE = 0.04;
+const LONG_RACE_FADE_FRACTION = 0.04;
 
 function createNearEvenSectionTimes(distanceM: RaceDistanceM): number[] {
   const laterTimes = range(MARK_INTERVAL_M, distanceM, MARK_INTERVAL_M).map((fromM) =>
-    interpolateLinear(1 - LONG_RACE_FADE / 2, 1 + LONG_RACE_FADE / 2, fromM / distanceM),
+    interpolateLinear(
+      1 - LONG_RACE_FADE_FRACTION / 2,
+      1 + LONG_RACE_FADE_FRACTION / 2,
+      fromM / distanceM,
+    ),
   );
-  return [STANDING_START_TIME, ...laterTimes];
+  return [STANDING_START_TIME_RATIO, ...laterTimes];
 }
 
 /**

@@ -5,7 +5,10 @@ import { MARK_INTERVAL_M, type RaceDistanceM } from '../types';
 import { interpolateTimeFraction, type PacingProfile } from './pacingProfile';
 
 /** `wholeRaceWeight` applies at the start, and falls to 0 at the finish. */
-const PARAMETERS: Record<RaceDistanceM, { timeConstantMs: number; wholeRaceWeight: number }> = {
+const FORECAST_PARAMETERS_BY_DISTANCE: Record<
+  RaceDistanceM,
+  { timeConstantMs: number; wholeRaceWeight: number }
+> = {
   500: { timeConstantMs: 5500, wholeRaceWeight: 0.2 },
   1000: { timeConstantMs: 8000, wholeRaceWeight: 0.65 },
   2000: { timeConstantMs: 25_000, wholeRaceWeight: 0.65 },
@@ -50,7 +53,7 @@ export function advancePaceWindow(
   const intervalFraction =
     interpolateTimeFraction(pacingProfile, point.cumDistM) -
     interpolateTimeFraction(pacingProfile, progress.cumDistM);
-  const decay = Math.exp(-intervalMs / PARAMETERS[distanceM].timeConstantMs);
+  const decay = Math.exp(-intervalMs / FORECAST_PARAMETERS_BY_DISTANCE[distanceM].timeConstantMs);
   return {
     durationMs: paceWindow.durationMs * decay + intervalMs,
     trackedM: paceWindow.trackedM * decay + (point.cumDistM - progress.cumDistM),
@@ -88,7 +91,7 @@ export function calculateForecastFinishMs({ config, progress, paceWindow }: Fore
   const scaleMs = interpolateLinear(
     recentScaleMs,
     Math.min(wholeRaceScaleMs, recentScaleMs * MAX_WHOLE_TO_RECENT_SCALE),
-    PARAMETERS[config.distanceM].wholeRaceWeight * remainingFraction,
+    FORECAST_PARAMETERS_BY_DISTANCE[config.distanceM].wholeRaceWeight * remainingFraction,
   );
   return Math.round(progress.t + remainingFraction * scaleMs);
 }

@@ -14,12 +14,12 @@ const FULL_WEIGHT_RACE_COUNT = 5;
 /** Each race widens the range in which a section may differ from the default by this fraction. */
 const MAX_DEVIATION_PER_RACE = 0.06;
 /** Sections are averaged over this fraction of the race on either side, to remove GPS noise. */
-const SMOOTHING_RADIUS = 0.1;
+const SMOOTHING_RADIUS_FRACTION = 0.1;
 
 /** A centred moving average that narrows at both ends and excludes the standing start. */
 function smoothSectionTimes(sectionTimes: readonly number[]): number[] {
   const laterTimes = sectionTimes.slice(1);
-  const maxRadius = Math.round(sectionTimes.length * SMOOTHING_RADIUS);
+  const maxRadius = Math.round(sectionTimes.length * SMOOTHING_RADIUS_FRACTION);
   const smoothedTimes = laterTimes.map((_, index) => {
     const radius = Math.min(maxRadius, index, laterTimes.length - 1 - index);
     return sum(laterTimes.slice(index - radius, index + radius + 1)) / (2 * radius + 1);

@@ -64,7 +64,7 @@ export function advanceRace(state: RaceState, event: RaceEvent): Transition<Race
       return applyFix(state, event.fix);
     case 'tick':
       return applyTick(state, event.nowMs);
-    case 'profileLoaded':
+    case 'pacingProfileLoaded':
       return applyPacingProfile(state, event.raceId, event.pacingProfile);
     case 'start':
       return startRace(state, event.nowMs);

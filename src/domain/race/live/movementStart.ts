@@ -21,8 +21,8 @@ const CONFIRMATION_ANNOUNCEMENT: Announcement = {
 };
 
 /**
- * Measures `samples` backwards from `latest` in a straight line. Their own odometer stands still
- * over the first strokes, and then adds the drift from before the start.
+ * Recalculates `odometerM` from the distance to `latest`, because the tracker holds it constant at
+ * rest and then adds the earlier drift.
  */
 function remeasureSamples(samples: readonly Sample[], latest: Sample): Sample[] {
   let odometerM = -Infinity;

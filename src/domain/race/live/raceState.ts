@@ -27,7 +27,7 @@ export type RaceConfig = Pick<Race, 'id' | 'distanceM' | 'boatClass' | 'targetMs
 export type RaceEvent =
   | RecordingEvent
   | { type: 'start'; nowMs: number }
-  | { type: 'profileLoaded'; raceId: string; pacingProfile: PacingProfile };
+  | { type: 'pacingProfileLoaded'; raceId: string; pacingProfile: PacingProfile };
 
 /** `startMs` is a timeline time, and `progress.t` is relative to it. */
 export type RaceState = SignalState & {

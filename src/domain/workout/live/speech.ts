@@ -36,7 +36,7 @@ export function formatSpokenWarning(remainingMs: number, nextStep?: TitledStep):
     : `Nearly there, ${remainingTime} to go.`;
 }
 
-/** States the quantity that `step` leaves open: the time of a distance, or the reverse. */
+/** States `durationMs` for a distance step, and `distanceM` for a time step. */
 export function formatSpokenResult(step: WorkoutStep, result: StepResult): string {
   return step.mode === 'distance'
     ? `That effort took ${formatSpokenDuration(result.durationMs)}.`
