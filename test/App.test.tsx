@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import * as DistanceCardModule from '../src/components/race/live/DistanceCard';
 import { createFakeServices } from './fakes/createFakeServices';
+import { createRaceSeriesFixture } from './fixtures/pacedRaces';
 import { createRaceFixture } from './fixtures/races';
-import { startRace } from './support/liveActions';
-import { advanceTime, pressButton, renderApp } from './support/renderApp';
+import { createSessionFixture } from './fixtures/workouts';
+import { startRace } from './support/raceActions';
+import { advanceTime, openTab, pressButton, renderApp, selectOption } from './support/renderApp';
 
 it('restores a killed race as aborted, with its distance', async () => {
   const { storage } = await startRace();
@@ -71,4 +73,23 @@ it('keeps recording behind the recovery screen after a render error', async () =
   await pressButton('Reload screen');
 
   expect(screen.getByLabelText('Distance: 120 m')).toBeOnTheScreen();
+});
+
+it('reads no track points for Home, History, Trends, a race summary or its report', async () => {
+  const services = createFakeServices();
+  const listPoints = jest.spyOn(services.storage.tracks, 'listPoints');
+  await renderApp({
+    services,
+    races: createRaceSeriesFixture(3),
+    sessions: [createSessionFixture()],
+  });
+
+  await openTab('History');
+  await selectOption('Workouts');
+  await openTab('Trends');
+  await pressButton(/^Open race/);
+  await pressButton('Export PDF');
+
+  expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
+  expect(listPoints).not.toHaveBeenCalled();
 });

@@ -1,10 +1,7 @@
 import { expect } from '@playwright/test';
 
-import type { Simulator } from '../../dev/simulator/createSimulator';
 import { createRaceFixture } from '../../test/fixtures/races';
 import { test } from '../support/appFixture';
-
-declare const simulator: Simulator;
 
 test.beforeEach(({ app }) => app.openHome());
 

@@ -1,23 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import type { Simulator } from '../../dev/simulator/createSimulator';
 import type { RaceRecord } from '../../src/domain/race/types';
 import { createPacedRaceFixture, createRaceSeriesFixture } from '../../test/fixtures/pacedRaces';
 import { createAbortedRaceFixture, createRaceFixture } from '../../test/fixtures/races';
 import { createSessionFixture } from '../../test/fixtures/workouts';
-import { test, type AppDriver } from '../support/appFixture';
-
-declare const simulator: Simulator;
+import { test } from '../support/appFixture';
 
 async function saveRaces(page: Page, races: RaceRecord[]) {
   await page.evaluate(async (records) => {
     await Promise.all(records.map(simulator.stores.services.storage.races.saveRace));
     await simulator.stores.queryClient.invalidateQueries();
   }, races);
-}
-
-async function scrollToText(app: AppDriver, text: string) {
-  await app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
 function touchChart(page: Page) {
@@ -38,7 +31,7 @@ test('race summary and its report', async ({ app, page }) => {
   await app.pressButton('Save');
   await touchChart(page);
   await app.captureScreenshot('summary-official');
-  await scrollToText(app, 'Splits');
+  await app.scrollToText('Splits');
   await app.captureScreenshot('summary-splits');
   await app.pressButton(/^Edit notes/);
   await app.enterText('Notes', `<script> & "quotes" 🚣 ${'W'.repeat(470)}`);
@@ -46,9 +39,9 @@ test('race summary and its report', async ({ app, page }) => {
   await app.captureScreenshot('summary-notes-unsaved');
   await app.pressButton('Save');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await scrollToText(app, 'Notes');
+  await app.scrollToText('Notes');
   await app.captureScreenshot('summary-long-notes');
-  await scrollToText(app, 'Delete race');
+  await app.scrollToText('Delete race');
   await app.captureScreenshot('summary-end');
   await app.pressButton('Delete race');
   await app.captureScreenshot('summary-delete');
@@ -80,7 +73,7 @@ test('summaries of long and aborted races', async ({ app, page }) => {
   await app.pressButton(/5000 m · K1/);
   await touchChart(page);
   await app.captureScreenshot('summary-5000-m');
-  await scrollToText(app, 'Splits');
+  await app.scrollToText('Splits');
   await app.captureScreenshot('summary-5000-m-splits');
   await app.pressButton('Back');
   await app.pressButton(/320 m/);
@@ -146,7 +139,7 @@ test('Trends and its report', async ({ app, page }) => {
   await app.loadSampleSeason();
   await app.captureScreenshot('trends');
   await touchChart(page);
-  await scrollToText(app, 'Finishing time');
+  await app.scrollToText('Finishing time');
   await app.captureScreenshot('trends-selected');
   await app.pressButton('Export PDF');
   await app.waitForText(/\.pdf$/);
@@ -156,6 +149,6 @@ test('Trends and its report', async ({ app, page }) => {
   await app.captureScreenshot('trends-one-race');
   await saveRaces(page, createRaceSeriesFixture(100));
   await app.selectOption('1000 m');
-  await scrollToText(app, 'Finishing time');
+  await app.scrollToText('Finishing time');
   await app.captureScreenshot('trends-many-races');
 });

@@ -1,11 +1,8 @@
-import type { Simulator } from '../../dev/simulator/createSimulator';
 import { test, type AppDriver } from '../support/appFixture';
 import { chooseBackupFile, readSharedFile } from '../support/backupActions';
 
-declare const simulator: Simulator;
-
 async function captureSection(app: AppDriver, heading: string, screenshotName: string) {
-  await app.getText(heading).evaluate((element) => element.scrollIntoView());
+  await app.scrollToText(heading);
   await app.captureScreenshot(screenshotName);
 }
 

@@ -1,29 +1,19 @@
-import { range } from 'd3-array';
-
-import type { Simulator } from '../../dev/simulator/createSimulator';
-import { createStepFixture, createWorkoutFixture } from '../../test/fixtures/workouts';
-import { test, type AppDriver } from '../support/appFixture';
-
-declare const simulator: Simulator;
+import { createDistanceEffort, createRest, repeatSteps } from '../../test/fixtures/steps';
+import { createWorkoutFixture } from '../../test/fixtures/workouts';
+import { test } from '../support/appFixture';
 
 const LARGEST_WORKOUT = createWorkoutFixture({
   name: 'Wednesday morning national championship preparation workouts',
   focus: 'power',
-  steps: range(25).flatMap(() => [
-    createStepFixture({
-      value: 10_000,
+  steps: repeatSteps(25, [
+    createDistanceEffort(10_000, {
       intensity: 'aerobicPower',
       targetSpeedMps: 4.25,
       cue: 'Reach as far forward as you can, bury the whole blade, then drive with the legs and keep the boat level to the finish.',
     }),
-    createStepFixture({ type: 'rest', mode: 'time', value: 3600, intensity: 'recovery' }),
+    createRest(3600),
   ]),
 });
-
-async function scrollToEnd({ page }: AppDriver) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 20_000);
-}
 
 test.beforeEach(({ app }) => app.openHome());
 
@@ -31,7 +21,7 @@ test('workout library', async ({ app }) => {
   await app.openTab('Workouts');
   await app.waitForText('Flying 50s');
   await app.captureScreenshot('library-guided');
-  await scrollToEnd(app);
+  await app.scrollToEnd();
   await app.captureScreenshot('library-guided-end');
   await app.selectOption('My workouts');
   await app.captureScreenshot('library-custom-empty');
@@ -44,15 +34,12 @@ test('workout library', async ({ app }) => {
   await app.pressButton(/^The first five strokes/);
   await app.configureSimulator({ access: 'whileUsing' });
   await app.captureScreenshot('workout-detail-while-using');
-  await scrollToEnd(app);
+  await app.scrollToEnd();
   await app.captureScreenshot('workout-detail-sets');
 });
 
 test('largest custom workout', async ({ app, page }) => {
-  await page.evaluate(
-    (workout) => simulator.stores.services.storage.workouts.saveWorkout(workout),
-    LARGEST_WORKOUT,
-  );
+  await app.saveWorkout(LARGEST_WORKOUT);
   await app.openTab('Workouts');
   await app.selectOption('My workouts');
   await app.selectOption('Speed');
@@ -61,7 +48,7 @@ test('largest custom workout', async ({ app, page }) => {
   await app.captureScreenshot('library-custom');
   await app.pressButton(/^Wednesday/);
   await app.captureScreenshot('workout-detail-custom');
-  await scrollToEnd(app);
+  await app.scrollToEnd();
   await app.captureScreenshot('workout-detail-custom-end');
   await app.pressButton('Delete workout');
   await app.captureScreenshot('workout-detail-delete');
@@ -70,7 +57,7 @@ test('largest custom workout', async ({ app, page }) => {
   await app.pressButton(/^Step 49:/);
   await app.enterText('Step distance in metres', '500');
   await page.waitForTimeout(1000);
-  await scrollToEnd(app);
+  await app.scrollToEnd();
   await app.captureScreenshot('workout-editor-full');
 });
 

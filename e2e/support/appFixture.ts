@@ -1,8 +1,12 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { Simulator, SimulatorState } from '../../dev/simulator/createSimulator';
+import type { Workout } from '../../src/domain/workout/types';
 
-declare const simulator: Simulator;
+declare global {
+  /** Defined in the page, so it is available only inside `page.evaluate`. */
+  const simulator: Simulator;
+}
 
 /** The actions that flows and screenshots share. */
 export class AppDriver {
@@ -45,6 +49,16 @@ export class AppDriver {
     await this.page.getByLabel(`${name} tab`).click();
   }
 
+  /** Aligns `text` with the top of its scroll view, as far as the content allows. */
+  async scrollToText(text: string) {
+    await this.getText(text).evaluate((element) => element.scrollIntoView());
+  }
+
+  async scrollToEnd() {
+    await this.page.mouse.move(160, 300);
+    await this.page.mouse.wheel(0, 20_000);
+  }
+
   /** Opens the app on Home, as after onboarding. */
   async openHome() {
     await this.page.goto('/');
@@ -59,6 +73,13 @@ export class AppDriver {
 
   async loadSampleSeason() {
     await this.page.evaluate(() => simulator.loadSampleSeason());
+  }
+
+  async saveWorkout(workout: Workout) {
+    await this.page.evaluate(
+      (record) => simulator.stores.services.storage.workouts.saveWorkout(record),
+      workout,
+    );
   }
 
   /** Returns the lines in the order in which they were spoken. */

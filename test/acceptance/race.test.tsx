@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { openRaceSetup, startRace } from '../support/liveActions';
+import { openRaceSetup, startRace } from '../support/raceActions';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 
 it('acceptance 2: Start is disabled at 40 m accuracy and enabled at 10 m', async () => {

@@ -3,7 +3,7 @@ import * as Speech from 'expo-speech';
 
 import { createExpoVoice } from '../../src/services/voice/createExpoVoice';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { createRest, createTimedEffort } from '../fixtures/workoutSteps';
+import { createRest, createTimedEffort } from '../fixtures/steps';
 import { advanceTime } from '../support/renderApp';
 import { startWorkout } from '../support/workoutActions';
 

@@ -6,6 +6,7 @@ import type { Race, RaceRecord } from '../../src/domain/race/types';
 import type { Report } from '../../src/domain/report/types';
 import type { TrackPoint } from '../../src/domain/tracking/types';
 import type { Workout, WorkoutSession } from '../../src/domain/workout/types';
+import { createSerialQueue } from '../../src/services/serialQueue';
 import type {
   PageKey,
   PageQuery,
@@ -63,7 +64,7 @@ export class InMemoryStorage implements Storage {
   writeError: Error | null = null;
 
   private tables = EMPTY_TABLES;
-  private previousTransaction: Promise<unknown> = Promise.resolve();
+  private enqueueTransaction = createSerialQueue();
 
   profile: Storage['profile'] = {
     getProfile: async () => this.tables.profile,
@@ -163,7 +164,7 @@ export class InMemoryStorage implements Storage {
   }
 
   runTransaction<Result>(task: (repositories: Repositories) => Promise<Result>) {
-    const result = this.previousTransaction.then(async () => {
+    return this.enqueueTransaction(async () => {
       const snapshot = this.tables;
       try {
         return await task(this);
@@ -172,8 +173,6 @@ export class InMemoryStorage implements Storage {
         throw error;
       }
     });
-    this.previousTransaction = Promise.allSettled([result]);
-    return result;
   }
 
   async recoverInterruptedRecordings() {

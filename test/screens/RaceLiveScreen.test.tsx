@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import * as AppTextModule from '../../src/components/ui/AppText';
-import { armRace, dragUnlockSlider, holdStopButton, startRace } from '../support/liveActions';
+import { dragUnlockSlider, holdStopButton } from '../support/liveActions';
+import { armRace, startRace } from '../support/raceActions';
 import { advanceTime, pressButton } from '../support/renderApp';
 import { mockSystemBack } from '../support/systemBack';
 
@@ -81,12 +82,17 @@ describe('GPS loss', () => {
     expect(screen.getByLabelText('Elapsed: 0:26.0')).toBeOnTheScreen();
   });
 
-  it('shows a warning and speaks nothing up to the finish when voice is off', async () => {
+  it('shows a warning when voice is off', async () => {
+    await loseSignal(6000, { profile: { voiceEnabled: false } });
+
+    expect(screen.getByText('GPS lost')).toBeOnTheScreen();
+  });
+
+  it('speaks nothing up to the finish when voice is off', async () => {
     const { voice, location } = await loseSignal(6000, {
       distanceM: 500,
       profile: { voiceEnabled: false },
     });
-    expect(screen.getByText('GPS lost')).toBeOnTheScreen();
 
     location.hasSignal = true;
     await advanceTime(100_000);
@@ -175,14 +181,21 @@ describe('stop', () => {
 });
 
 describe('touch lock', () => {
-  it('removes the stop button and ignores the back action', async () => {
+  it('removes the stop button', async () => {
+    await startRace();
+
+    await pressButton('Lock screen');
+
+    expect(screen.queryByRole('button', { name: 'Hold to stop' })).toBeNull();
+  });
+
+  it('ignores the back action', async () => {
     const pressSystemBack = mockSystemBack();
     const { storage } = await startRace();
 
     await pressButton('Lock screen');
     await pressSystemBack();
 
-    expect(screen.queryByRole('button', { name: 'Hold to stop' })).toBeNull();
     expect(await storage.races.listRaces()).toMatchObject([{ status: 'running' }]);
   });
 

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '../../src/services/location/LocationSource';
+import { getAppStores } from '../../src/stores/appStores';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createRaceFixture } from '../fixtures/races';
-import { armRace, openRaceSetup } from '../support/liveActions';
+import { armRace, openRaceSetup } from '../support/raceActions';
 import { advanceTime, enterText, pressButton, selectOption } from '../support/renderApp';
 
 function openSetupWithAccess(access: LocationAccess) {
@@ -75,7 +76,13 @@ describe('location', () => {
   });
 });
 
-it('keeps an invalid target, names the format and does not start', async () => {
+it('does not start with an invalid target', async () => {
+  const services = await armRace({ target: '4:75' });
+
+  expect(getAppStores(services).race.isRecording()).toBe(false);
+});
+
+it('keeps an invalid target and names the format', async () => {
   await armRace({ target: '4:75' });
 
   expect(screen.getByLabelText('Target time')).toHaveDisplayValue('4:75');
@@ -119,4 +126,13 @@ it('reports a failed volume check', async () => {
   await pressButton('Check volume');
 
   expect(screen.getByText(/The voice didn't play/)).toBeOnTheScreen();
+});
+
+it('replaces a typed target with the best time', async () => {
+  await openRaceSetup({ races: [createRaceFixture({ distanceM: 500 })] });
+  await enterText('Target time', '2:10.0');
+
+  await pressButton('Use best 2:05.0');
+
+  expect(screen.getByLabelText('Target time')).toHaveDisplayValue('2:05.0');
 });

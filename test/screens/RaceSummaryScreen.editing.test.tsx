@@ -74,11 +74,13 @@ describe('notes', () => {
   });
 
   it('refuses more than 500 characters without truncating them', async () => {
-    await typeNotes('a'.repeat(503));
+    const { storage } = await typeNotes('a'.repeat(503));
 
     await pressButton('Save');
 
     expect(screen.getByText('Notes can have 500 characters. Remove 3 to save.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('a'.repeat(503));
+    expect(await storage.races.getRace('race-1')).toMatchObject({ notes: '' });
   });
 
   it('keeps the text after a failed save', async () => {

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createAbortedRaceFixture, createRaceFixture } from '../fixtures/races';
-import { holdStopButton, startRace } from '../support/liveActions';
+import { holdStopButton } from '../support/liveActions';
+import { startRace } from '../support/raceActions';
 import { advanceTime, enterText, pressButton } from '../support/renderApp';
 import { dragAcrossChart, openRaceSummary, tapChart } from '../support/resultActions';
 
@@ -149,7 +150,7 @@ describe('a race whose write has failed', () => {
     expect(screen.getByText('Covered 120 m')).toBeOnTheScreen();
   });
 
-  it('loses the warning after a successful retry', async () => {
+  it('removes the warning after a successful retry', async () => {
     await stopUnsavedRace();
 
     await pressButton('Retry');
@@ -168,6 +169,21 @@ describe('a race whose write has failed', () => {
     expect(await storage.races.listRaces()).toMatchObject([
       { status: 'aborted', notes: 'Capsized' },
     ]);
+  });
+
+  it('does not block saving the notes of a stored race', async () => {
+    const { storage } = await startRace({ races: [createRaceFixture()] });
+    jest.spyOn(storage, 'runTransaction').mockRejectedValue(new Error('disk full'));
+    await advanceTime(30_000);
+    await holdStopButton();
+    await pressButton('Back');
+    await pressButton(/4:10\.0/);
+
+    await pressButton('Add notes');
+    await enterText('Notes', 'Headwind');
+    await pressButton('Save');
+
+    expect(await storage.races.getRace('race-1')).toMatchObject({ notes: 'Headwind' });
   });
 
   it('stays deleted after the retry delay', async () => {

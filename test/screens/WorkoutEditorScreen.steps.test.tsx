@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
-import { createStepFixture, createWorkoutFixture } from '../fixtures/workouts';
+import { createStepFixture } from '../fixtures/steps';
+import { createWorkoutFixture } from '../fixtures/workouts';
 import {
   getStepTitles,
   listCustomWorkouts,

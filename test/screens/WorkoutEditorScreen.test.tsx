@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createStepFixture, createWorkoutFixture } from '../fixtures/workouts';
+import { createStepFixture } from '../fixtures/steps';
+import { createWorkoutFixture } from '../fixtures/workouts';
 import {
   listCustomWorkouts,
   openCustomWorkout,
@@ -160,7 +161,7 @@ describe('validation', () => {
 });
 
 describe('leaving', () => {
-  it('closes an unchanged draft without a question', async () => {
+  it('closes an unchanged draft without a confirmation dialog', async () => {
     await openNewWorkout();
     await toggleStep(2);
 

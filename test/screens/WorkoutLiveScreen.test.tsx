@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as AppTextModule from '../../src/components/ui/AppText';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { createDistanceEffort, createRest } from '../fixtures/workoutSteps';
+import { createDistanceEffort, createRest } from '../fixtures/steps';
 import { dragUnlockSlider, holdStopButton } from '../support/liveActions';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { mockSystemBack } from '../support/systemBack';

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { WorkoutSession } from '../../src/domain/workout/types';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createRest, createTimedEffort } from '../fixtures/steps';
 import { createSessionFixture } from '../fixtures/workouts';
-import { createRest, createTimedEffort } from '../fixtures/workoutSteps';
 import {
   advanceTime,
   openTab,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { armRace } from '../support/liveActions';
+import { armRace } from '../support/raceActions';
 import { advanceTime, pressButton } from '../support/renderApp';
 
 async function armMovementStart(speedMps = 0) {
@@ -19,7 +19,7 @@ it('shows and says that it is ready while the boat drifts', async () => {
   expect(voice.spokenLines).toEqual(['Waiting for your start']);
 });
 
-it('shows that it has noticed the first strokes', async () => {
+it('shows "Keep going" in the accelerating phase', async () => {
   const { location } = await armMovementStart();
 
   location.setSpeed(4);

@@ -21,8 +21,10 @@ it('waits for an utterance to end before speaking the next', async () => {
   await enqueueText('second');
 
   await jest.advanceTimersByTimeAsync(999);
-
   expect(voice.spokenLines).toEqual(['first']);
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(voice.spokenLines).toEqual(['first', 'second']);
 });
 
 it('replaces a queued update with a newer one', async () => {

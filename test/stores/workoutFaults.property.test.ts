@@ -3,17 +3,17 @@ import * as fc from 'fast-check';
 
 import { selectSpeedMps } from '../../src/domain/recording/signal';
 import { selectElapsedMs, selectRemainingValue } from '../../src/domain/workout/live/selectors';
-import { systemClock } from '../../src/services/clock/systemClock';
 import { getAppStores } from '../../src/stores/appStores';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFaultyDeliveries, type Delivery } from '../fixtures/faultyDeliveries';
-import { createWorkoutFixture } from '../fixtures/workouts';
 import {
   createDistanceEffort,
   createRest,
   createTimedEffort,
   repeatSteps,
-} from '../fixtures/workoutSteps';
+} from '../fixtures/steps';
+import { createWorkoutFixture } from '../fixtures/workouts';
+import { createStoreHarness } from '../support/storeHarness';
 
 const COMMANDS = ['pauseWorkout', 'resumeWorkout', 'resumeWorkout', 'skipStep'] as const;
 
@@ -48,12 +48,11 @@ const scenarios: fc.Arbitrary<Scenario> = fc.record({
 /** Runs the workout with suspended timers, as on a locked Android phone. */
 async function runWorkout({ deliveries, deliveryCount, latencyMs, commands }: Scenario) {
   jest.clearAllTimers();
-  const services = createFakeServices();
-  const { storage, voice, location } = services;
-  services.clock = { ...systemClock, scheduleTimeout: () => () => {} };
-  location.hasSignal = false;
+  const { stores, storage, voice, location } = await createStoreHarness({
+    areTimersSuspended: true,
+  });
   voice.utteranceDurationMs = 4000;
-  const { workout } = getAppStores(services);
+  const { workout } = stores;
   const enqueueWrite = jest.spyOn(workout.writes, 'enqueueWrite');
   const startEpochMs = Date.now();
   workout.startWorkout(WORKOUT, 'K1');

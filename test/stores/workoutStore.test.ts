@@ -1,8 +1,8 @@
 import type { WorkoutStep } from '../../src/domain/workout/types';
 import { getAppStores } from '../../src/stores/appStores';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createRest, createTimedEffort } from '../fixtures/steps';
 import { createWorkoutFixture } from '../fixtures/workouts';
-import { createRest, createTimedEffort } from '../fixtures/workoutSteps';
 
 /** Returns at elapsed time 0, with the boat moving at 4 m/s. */
 async function startStoreWorkout(steps?: WorkoutStep[]) {

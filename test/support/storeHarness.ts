@@ -5,21 +5,32 @@ import { getAppStores } from '../../src/stores/appStores';
 import type { RaceStore } from '../../src/stores/raceStore';
 import { createFakeServices } from '../fakes/createFakeServices';
 
-type HarnessOptions = Partial<Parameters<RaceStore['armRace']>[0]> & {
+type HarnessOptions = {
   profile?: Partial<StoredProfile>;
   /** Simulates a locked Android phone, on which no timeout fires. */
   areTimersSuspended?: boolean;
-  /** Time between launch and the start of the race. */
+  /** Time between launch and elapsed time 0. */
   setupDurationMs?: number;
 };
 
-/** Starts a 1000 m race on the real stores, without React. The test delivers every fix. */
-export async function startStoreRace({
+type RaceSettings = Parameters<RaceStore['armRace']>[0];
+
+export const RACE_SETTINGS: RaceSettings = {
+  distanceM: 1000,
+  boatClass: 'K1',
+  targetMs: 260_000,
+  startMode: 'tap',
+  updateMode: 'distance',
+  updateEvery: 250,
+  announceSplits: false,
+  paceSource: 'projection',
+};
+
+/** Launches the real stores without React, and returns at elapsed time 0. Tests deliver the fixes. */
+export async function createStoreHarness({
   profile = {},
   areTimersSuspended = false,
   setupDurationMs = 0,
-  startMode = 'tap',
-  ...config
 }: HarnessOptions = {}) {
   const services = createFakeServices();
   services.location.hasSignal = false;
@@ -28,22 +39,7 @@ export async function startStoreRace({
   await stores.startup.startApp();
   stores.profile.updateProfile(profile);
   await jest.advanceTimersByTimeAsync(setupDurationMs);
-
-  stores.race.armRace({
-    distanceM: 1000,
-    boatClass: 'K1',
-    targetMs: 260_000,
-    startMode,
-    updateMode: 'distance',
-    updateEvery: 250,
-    announceSplits: false,
-    paceSource: 'projection',
-    ...config,
-  });
-  if (startMode === 'tap') stores.race.startArmedRace();
   const startMs = performance.now();
-  await jest.advanceTimersByTimeAsync(0);
-  services.voice.spokenLines = [];
 
   async function advanceToElapsed(elapsedMs: number) {
     await jest.advanceTimersByTimeAsync(Math.max(0, startMs + elapsedMs - performance.now()));
@@ -65,10 +61,27 @@ export async function startStoreRace({
     }
   }
 
+  return { ...services, stores, advanceToElapsed, deliverBatch, deliverFixes };
+}
+
+/** Arms a race at elapsed time 0, and starts it if `startMode` is `tap`. */
+export async function startStoreRace({
+  profile,
+  areTimersSuspended,
+  setupDurationMs,
+  ...overrides
+}: HarnessOptions & Partial<RaceSettings> = {}) {
+  const harness = await createStoreHarness({ profile, areTimersSuspended, setupDurationMs });
+  const settings = { ...RACE_SETTINGS, ...overrides };
+  harness.stores.race.armRace(settings);
+  if (settings.startMode === 'tap') harness.stores.race.startArmedRace();
+  await jest.advanceTimersByTimeAsync(0);
+  harness.voice.spokenLines = [];
+
   async function getStoredRace() {
-    const [race] = await services.storage.races.listRaceRecords();
+    const [race] = await harness.storage.races.listRaceRecords();
     return race!;
   }
 
-  return { ...services, stores, advanceToElapsed, deliverBatch, deliverFixes, getStoredRace };
+  return { ...harness, getStoredRace };
 }

@@ -1,22 +1,13 @@
 import type { WorkoutStep } from '../../src/domain/workout/types';
 import { createWorkoutFixture } from '../fixtures/workouts';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  renderApp,
-  selectOption,
-  type RenderOptions,
-} from './renderApp';
+import { openCustomWorkout } from './libraryActions';
+import { advanceTime, pressButton, type RenderOptions } from './renderApp';
 
 type WorkoutOptions = RenderOptions & { steps?: WorkoutStep[] };
 
 /** Renders the app, opens a custom workout with `steps` and waits for the first fix. */
 export async function prepareWorkout({ steps, ...options }: WorkoutOptions = {}) {
-  const services = await renderApp({ ...options, workouts: [createWorkoutFixture({ steps })] });
-  await openTab('Workouts');
-  await selectOption(/My workouts/);
-  await pressButton(/Tuesday 250s/);
+  const services = await openCustomWorkout(createWorkoutFixture({ steps }), options);
   await advanceTime(1000);
   return services;
 }

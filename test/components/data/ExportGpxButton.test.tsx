@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createRaceFixture } from '../../fixtures/races';
 import { createTrackFixture } from '../../fixtures/trackPoints';
-import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
+import { advanceTime, pressButton } from '../../support/renderApp';
+import { openRaceSummary } from '../../support/resultActions';
 
 async function openRaceWithTrack() {
-  const services = await renderApp({ races: [createRaceFixture()] });
+  const services = await openRaceSummary();
   await services.storage.tracks.appendPoints('race-1', createTrackFixture(3));
-  await pressButton(/4:10\.0/);
   return services;
 }
 

@@ -1,13 +1,11 @@
+import { DEFAULT_PROFILE } from '../../../src/domain/profile/types';
 import type { RaceRecord } from '../../../src/domain/race/types';
 import { buildRaceReport } from '../../../src/domain/report/raceReport';
-import type { ReportSettings } from '../../../src/domain/report/types';
 import { createAbortedRaceFixture, createRaceFixture } from '../../fixtures/races';
 import { extractReportText } from '../../support/reportText';
 
-const SETTINGS: ReportSettings = { athleteName: '', units: 'kmh' };
-
 function getReportText(race: RaceRecord, bestRace: RaceRecord | null = null) {
-  return extractReportText(buildRaceReport(race, bestRace, SETTINGS).html);
+  return extractReportText(buildRaceReport(race, bestRace, DEFAULT_PROFILE).html);
 }
 
 it('labels the official time and keeps the GPS time', () => {
@@ -48,7 +46,7 @@ it('prints markup in the notes and the athlete name as text', () => {
   const text = '<script>"a" & 🚣</script>';
 
   const { html } = buildRaceReport(createRaceFixture({ notes: text }), null, {
-    ...SETTINGS,
+    ...DEFAULT_PROFILE,
     athleteName: text,
   });
 

@@ -1,15 +1,13 @@
 import { createSampleSession } from '../../../dev/simulator/sampleSession';
+import { DEFAULT_PROFILE } from '../../../src/domain/profile/types';
 import { buildSessionReport } from '../../../src/domain/report/sessionReport';
 import type { TrackPoint } from '../../../src/domain/tracking/types';
 import { summarizeSession } from '../../../src/domain/workout/results/sessionSummary';
 import { createSessionFixture, createWorkoutFixture } from '../../fixtures/workouts';
+import { extractReportText } from '../../support/reportText';
 
 function buildReport(session = createSessionFixture(), points: TrackPoint[] = []) {
-  return buildSessionReport(summarizeSession(session, points), { athleteName: '', units: 'kmh' });
-}
-
-function extractText(html: string) {
-  return html.replace(/(<[^>]+>|\s)+/g, ' ');
+  return buildSessionReport(summarizeSession(session, points), DEFAULT_PROFILE);
 }
 
 it.each([
@@ -19,7 +17,7 @@ it.each([
   '2 250 m 1000 m pace · 95–115 spm 1:02.5 250 m 14.4',
   'estimates and may differ from official results',
 ])('contains "%s"', (expectedText) => {
-  expect(extractText(buildReport().html)).toContain(expectedText);
+  expect(extractReportText(buildReport().html)).toContain(expectedText);
 });
 
 it('draws the speed chart as inline SVG', () => {

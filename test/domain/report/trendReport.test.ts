@@ -1,3 +1,4 @@
+import { DEFAULT_PROFILE } from '../../../src/domain/profile/types';
 import { calculateTrend } from '../../../src/domain/race/analysis/trend';
 import { buildTrendReport } from '../../../src/domain/report/trendReport';
 import { createRaceSeriesFixture } from '../../fixtures/pacedRaces';
@@ -7,7 +8,7 @@ function buildSeriesReport(raceCount: number) {
   const races = createRaceSeriesFixture(raceCount);
   return buildTrendReport(
     { trend: calculateTrend(races)!, bestRace: races[0]!, recentRaces: races.slice(0, 5) },
-    { athleteName: '', units: 'kmh' },
+    DEFAULT_PROFILE,
   );
 }
 

@@ -3,8 +3,7 @@ import {
   formatTotalDuration,
   formatTotalValue,
 } from '../../../src/domain/workout/duration';
-import { createStepSequence } from '../../fixtures/stepSequence';
-import { createStepFixture } from '../../fixtures/workouts';
+import { createStepFixture, createStepSequence } from '../../fixtures/steps';
 
 it.each([
   ['K1', 175_000],

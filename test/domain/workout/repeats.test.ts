@@ -7,8 +7,7 @@ import {
   type StepBlock,
 } from '../../../src/domain/workout/repeats';
 import type { WorkoutStep } from '../../../src/domain/workout/types';
-import { createStepSequence } from '../../fixtures/stepSequence';
-import { createStepFixture } from '../../fixtures/workouts';
+import { createStepFixture, createStepSequence } from '../../fixtures/steps';
 
 const TWO_SETS_OF_THREE = createStepSequence(
   'warmup work rest work rest work longRest work rest work rest work cooldown',

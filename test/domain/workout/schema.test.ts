@@ -2,7 +2,8 @@ import { range } from 'd3-array';
 
 import { workoutSchema, workoutStepSchema } from '../../../src/domain/workout/schema';
 import type { Workout, WorkoutStep } from '../../../src/domain/workout/types';
-import { createStepFixture, createWorkoutFixture } from '../../fixtures/workouts';
+import { createStepFixture } from '../../fixtures/steps';
+import { createWorkoutFixture } from '../../fixtures/workouts';
 
 const createSteps = (stepCount: number) => range(stepCount).map(() => createStepFixture());
 

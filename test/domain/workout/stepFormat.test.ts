@@ -3,14 +3,20 @@ import {
   formatStepTargets,
   formatStepValue,
 } from '../../../src/domain/workout/stepFormat';
-import { createStepFixture } from '../../fixtures/workouts';
+import { createStepFixture } from '../../fixtures/steps';
 
 it.each([
-  [{ mode: 'time', value: 90 }, '1:30', '1 minute 30 seconds'],
-  [{ mode: 'distance', value: 250 }, '250 m', '250 metres'],
-] as const)('formats %j for the screen and for speech', (step, expectedText, expectedSpeech) => {
+  [{ mode: 'time', value: 90 }, '1:30'],
+  [{ mode: 'distance', value: 250 }, '250 m'],
+] as const)('formats %j for the screen', (step, expectedText) => {
   expect(formatStepValue(step)).toBe(expectedText);
-  expect(formatSpokenStepValue(step)).toBe(expectedSpeech);
+});
+
+it.each([
+  [{ mode: 'time', value: 90 }, '1 minute 30 seconds'],
+  [{ mode: 'distance', value: 250 }, '250 metres'],
+] as const)('formats %j for speech', (step, expectedText) => {
+  expect(formatSpokenStepValue(step)).toBe(expectedText);
 });
 
 it.each([

@@ -32,10 +32,15 @@ async function runRace({ location, voice }: FakeServices, durationMs: number) {
   return voice.spokenLines.slice(voice.spokenLines.indexOf('Go') + 1);
 }
 
-it('shows the app version and the disclaimer', async () => {
+it('shows the app version', async () => {
   await openSettings();
 
   expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
+});
+
+it('shows the disclaimer', async () => {
+  await openSettings();
+
   expect(screen.getByText(ESTIMATE_DISCLAIMER)).toBeOnTheScreen();
 });
 
@@ -218,15 +223,33 @@ describe('Erase all data', () => {
     expect(await onboardingFlag.isOnboarded()).toBe(false);
   });
 
-  it('returns to onboarding, and then to an empty app', async () => {
+  async function eraseAndCompleteOnboarding() {
+    await openEraseDialog();
+    await pressButton('Erase everything');
+    for (const name of ['Continue', 'Continue', 'Set up location', 'Get started']) {
+      await pressButton(name);
+    }
+  }
+
+  it('returns to onboarding', async () => {
     await openEraseDialog();
 
     await pressButton('Erase everything');
-    for (const name of ['Continue', 'Continue', 'Set up location', 'Get started'])
-      await pressButton(name);
+
+    expect(screen.getByText('Welcome to Splitwater')).toBeOnTheScreen();
+  });
+
+  it('shows no races after onboarding', async () => {
+    await eraseAndCompleteOnboarding();
 
     expect(screen.getByText('No races yet — start your first race.')).toBeOnTheScreen();
+  });
+
+  it('shows an empty athlete name after onboarding', async () => {
+    await eraseAndCompleteOnboarding();
+
     await openTab('Settings');
+
     expect(screen.getByLabelText('Athlete name')).toHaveDisplayValue('');
   });
 

@@ -50,7 +50,7 @@ it('switches to a boat class that has races at the selected distance', async () 
   expect(screen.getByRole('radio', { name: 'K4' })).toBeChecked();
 });
 
-it('keeps boat classes apart', async () => {
+it('calculates the best time per boat class', async () => {
   const doubleRace = createRaceFixture({ boatClass: 'K2', finishedMs: 230_000, startedAt: 0 });
   await openTrends([doubleRace, ...createRaceSeriesFixture(2)]);
   expect(screen.getByLabelText('Best: 4:10.0')).toBeOnTheScreen();

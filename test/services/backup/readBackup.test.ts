@@ -6,12 +6,9 @@ import type { PickedFile } from '../../../src/services/documents/Documents';
 import { createPickedFile } from '../../fakes/FakeDocuments';
 import { InMemoryStorage } from '../../fakes/InMemoryStorage';
 import { createRaceFixture } from '../../fixtures/races';
+import { createStepFixture } from '../../fixtures/steps';
 import { createTrackFixture } from '../../fixtures/trackPoints';
-import {
-  createSessionFixture,
-  createStepFixture,
-  createWorkoutFixture,
-} from '../../fixtures/workouts';
+import { createSessionFixture, createWorkoutFixture } from '../../fixtures/workouts';
 import {
   BACKUP_CREATED_AT,
   createBackupText,

@@ -7,10 +7,9 @@ import { InMemoryStorage } from '../../fakes/InMemoryStorage';
 import { createFaultyDeliveries } from '../../fixtures/faultyDeliveries';
 import { createWorkoutFixture } from '../../fixtures/workouts';
 import { readRecords, writeBackupText } from '../../support/storageRecords';
-import { startStoreRace } from '../../support/storeHarness';
+import { createStoreHarness, startStoreRace } from '../../support/storeHarness';
 
 const RUN_OPTIONS = { numRuns: 20 };
-const RACE_OPTIONS = { distanceM: 500, areTimersSuspended: true } as const;
 
 const deliveriesArbitrary = fc
   .tuple(createFaultyDeliveries(140), fc.nat(150))
@@ -39,7 +38,10 @@ async function expectRestorable(storage: Storage) {
 it('restores a race recorded under GPS faults, whether finished, stopped or killed', () =>
   fc.assert(
     fc.asyncProperty(deliveriesArbitrary, fc.boolean(), async (deliveries, isStopped) => {
-      const { stores, storage, deliverBatch } = await startStoreRace(RACE_OPTIONS);
+      const { stores, storage, deliverBatch } = await startStoreRace({
+        distanceM: 500,
+        areTimersSuspended: true,
+      });
       for (const { fixes } of deliveries) await deliverBatch(fixes);
       if (isStopped) stores.race.stopRecording();
 
@@ -55,8 +57,9 @@ it('restores a workout recorded under GPS faults, with pauses and skipped steps'
       commandsArbitrary,
       fc.boolean(),
       async (deliveries, commands, isStopped) => {
-        const { stores, storage, deliverBatch } = await startStoreRace(RACE_OPTIONS);
-        stores.race.stopRecording();
+        const { stores, storage, deliverBatch } = await createStoreHarness({
+          areTimersSuspended: true,
+        });
         stores.workout.startWorkout(createWorkoutFixture(), 'K1');
         for (const [index, { fixes }] of deliveries.entries()) {
           await deliverBatch(fixes);

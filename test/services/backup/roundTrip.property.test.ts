@@ -17,11 +17,8 @@ import { restoreBackup } from '../../../src/services/backup/restoreBackup';
 import { SPEED_UNITS } from '../../../src/utils/speed';
 import { createPickedFile } from '../../fakes/FakeDocuments';
 import { createAbortedRaceFixture, createRaceFixture } from '../../fixtures/races';
-import {
-  createSessionFixture,
-  createStepFixture,
-  createWorkoutFixture,
-} from '../../fixtures/workouts';
+import { createStepFixture } from '../../fixtures/steps';
+import { createSessionFixture, createWorkoutFixture } from '../../fixtures/workouts';
 import {
   BACKUP_CREATED_AT,
   EMPTY_RECORDS,

@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Appearance, Linking, Platform } from 'react-native';
 
 import { expoDevice } from '../../../src/services/device/expoDevice';
-import { mockAppState } from '../mockAppState';
+import { mockAppState } from '../../support/mockAppState';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
 import { createForegroundWatch } from '../../../src/services/location/foregroundWatch';
-import { mockAppState } from '../mockAppState';
+import { mockAppState } from '../../support/mockAppState';
 
 jest.mock('expo-location');
 

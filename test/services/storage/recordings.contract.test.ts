@@ -1,19 +1,8 @@
-import type { Report } from '../../../src/domain/report/types';
 import { createAbortedRaceFixture, createRaceFixture } from '../../fixtures/races';
+import { createReportFixture } from '../../fixtures/reports';
 import { createPointFixture, createTrackFixture } from '../../fixtures/trackPoints';
 import { createSessionFixture } from '../../fixtures/workouts';
 import { describeStorageContract, readRecords } from '../../support/storageRecords';
-
-function createReport(id: string, overrides: Partial<Report> = {}): Report {
-  return {
-    id,
-    raceIds: [],
-    sessionId: null,
-    createdAt: 0,
-    filePath: `reports/${id}.pdf`,
-    ...overrides,
-  };
-}
 
 describeStorageContract((createStorage) => {
   describe('tracks', () => {
@@ -45,16 +34,16 @@ describeStorageContract((createStorage) => {
 
   it('replaces a report with the same filePath', async () => {
     const { reports } = await createStorage();
-    await reports.saveReport(createReport('first', { filePath: 'reports/race.pdf' }));
+    await reports.saveReport(createReportFixture('first', { filePath: 'reports/race.pdf' }));
 
-    await reports.saveReport(createReport('second', { filePath: 'reports/race.pdf' }));
+    await reports.saveReport(createReportFixture('second', { filePath: 'reports/race.pdf' }));
 
     expect(await reports.listReports()).toMatchObject([{ id: 'second' }]);
   });
 
   describe('deletion', () => {
-    const trendReport = createReport('trend', { raceIds: ['race-0', 'race-1'] });
-    const sessionReport = createReport('session', { sessionId: 'session-1' });
+    const trendReport = createReportFixture('trend', { raceIds: ['race-0', 'race-1'] });
+    const sessionReport = createReportFixture('session', { sessionId: 'session-1' });
 
     async function createPopulatedStorage() {
       const storage = await createStorage({

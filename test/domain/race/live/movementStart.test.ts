@@ -136,7 +136,7 @@ describe('the race stays armed', () => {
     expect(replayStart(createSteadyFixes(60)).status).toBe('armed');
   });
 
-  it('and emits no point after line-up strokes', () => {
+  it('after line-up strokes, with no point emitted', () => {
     expect(replayStart(createStartFixes(createLineUp(3)))).toMatchObject({
       status: 'armed',
       samples: [],

@@ -8,7 +8,8 @@ import {
 } from '../../../../src/domain/workout/editor/draft';
 import { createDraftSchemas } from '../../../../src/domain/workout/editor/draftSchema';
 import { SPEED_UNITS, type SpeedUnits } from '../../../../src/utils/speed';
-import { createStepFixture, createWorkoutFixture } from '../../../fixtures/workouts';
+import { createStepFixture } from '../../../fixtures/steps';
+import { createWorkoutFixture } from '../../../fixtures/workouts';
 
 function parseStep(overrides: Partial<StepDraft>, units: SpeedUnits = 'kmh') {
   return createDraftSchemas(units).step.safeParse({
@@ -32,17 +33,17 @@ it.each([
   expect(parseStep({ mode: 'time', value }).data?.value).toBe(expectedSeconds);
 });
 
-it.each<[Partial<StepDraft>, string]>([
-  [{ mode: 'time', value: '' }, 'Type it like 90 or 1:30'],
-  [{ mode: 'time', value: '1:75' }, 'Type it like 90 or 1:30'],
-  [{ mode: 'time', value: '1.30' }, 'Type it like 90 or 1:30'],
-  [{ mode: 'time', value: '0:02' }, 'Minimum 5 s'],
-  [{ mode: 'time', value: '60:01' }, 'Maximum 3600 s'],
-  [{ mode: 'distance', value: '1,000' }, 'Type whole metres'],
-  [{ mode: 'distance', value: '9'.repeat(400) }, 'Type whole metres'],
-  [{ targetRate: '80.5' }, 'Type a whole number'],
-  [{ targetRate: '0' }, 'Minimum 20 spm'],
-])('rejects entry %# with the message for its cause', (overrides, message) => {
+it.each<[string, Partial<StepDraft>]>([
+  ['Type it like 90 or 1:30', { mode: 'time', value: '' }],
+  ['Type it like 90 or 1:30', { mode: 'time', value: '1:75' }],
+  ['Type it like 90 or 1:30', { mode: 'time', value: '1.30' }],
+  ['Minimum 5 s', { mode: 'time', value: '0:02' }],
+  ['Maximum 3600 s', { mode: 'time', value: '60:01' }],
+  ['Type whole metres', { mode: 'distance', value: '1,000' }],
+  ['Type whole metres', { mode: 'distance', value: '9'.repeat(400) }],
+  ['Type a whole number', { targetRate: '80.5' }],
+  ['Minimum 20 spm', { targetRate: '0' }],
+])('rejects an entry with "%s"', (message, overrides) => {
   expect(parseStep(overrides).error?.issues).toMatchObject([{ message }]);
 });
 

@@ -3,7 +3,7 @@ import {
   listAddedSteps,
   suggestRepeat,
 } from '../../../../src/domain/workout/editor/repeatSelection';
-import { createStepSequence } from '../../../fixtures/stepSequence';
+import { createStepSequence } from '../../../fixtures/steps';
 
 const STEPS = createStepSequence('warmup work rest cooldown');
 const SELECTION = { firstIndex: 1, lastIndex: 2, repetitionCount: 3, omitsLastRest: true };

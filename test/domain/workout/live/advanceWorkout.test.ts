@@ -10,7 +10,7 @@ import {
   createRest,
   createTimedEffort,
   repeatSteps,
-} from '../../../fixtures/workoutSteps';
+} from '../../../fixtures/steps';
 import { startWorkoutDriver, WorkoutDriver } from '../../../support/WorkoutDriver';
 
 const GPS_TIMINGS = [{}, { fixOffsetMs: 500 }, { fixOffsetMs: 750, latencyMs: 3000 }];

@@ -3,7 +3,7 @@ import {
   createRest,
   createTimedEffort,
   repeatSteps,
-} from '../../../fixtures/workoutSteps';
+} from '../../../fixtures/steps';
 import { startWorkoutDriver, WorkoutDriver } from '../../../support/WorkoutDriver';
 
 describe('step cue', () => {

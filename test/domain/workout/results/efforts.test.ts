@@ -1,8 +1,8 @@
 import { compareEfforts, listEfforts } from '../../../../src/domain/workout/results/efforts';
 import { describeComparison } from '../../../../src/domain/workout/results/labels';
 import type { StepResult, WorkoutStep } from '../../../../src/domain/workout/types';
+import { createDistanceEffort, createTimedEffort } from '../../../fixtures/steps';
 import { createSessionFixture } from '../../../fixtures/workouts';
-import { createDistanceEffort, createTimedEffort } from '../../../fixtures/workoutSteps';
 
 /** By default a complete 250 m effort in 60 s. */
 type EffortOptions = Partial<StepResult> & { step?: WorkoutStep };

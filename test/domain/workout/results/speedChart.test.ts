@@ -4,6 +4,7 @@ import {
   createSessionChart,
   listSpeedPoints,
 } from '../../../../src/domain/workout/results/speedChart';
+import { createPointFixture } from '../../../fixtures/trackPoints';
 import { createSessionFixture } from '../../../fixtures/workouts';
 
 const POINTS = [
@@ -12,15 +13,13 @@ const POINTS = [
 ];
 
 /** Two hours at 2 m/s, with one 10 s sprint at 5 m/s. */
-const LONG_TRACK = range(7200).map((second) => ({
-  t: second * 1000,
-  pausedMs: 0,
-  lat: 0,
-  lon: 0,
-  accuracyM: 5,
-  speedMps: second >= 3000 && second < 3010 ? 5 : 2,
-  cumDistM: 2 * second,
-}));
+const LONG_TRACK = range(7200).map((second) =>
+  createPointFixture({
+    t: second * 1000,
+    speedMps: second >= 3000 && second < 3010 ? 5 : 2,
+    cumDistM: 2 * second,
+  }),
+);
 
 it('reduces a two-hour track to at most 240 points', () => {
   expect(listSpeedPoints(LONG_TRACK).length).toBeLessThanOrEqual(240);

@@ -9,6 +9,7 @@ import type { SqlDatabase } from '../../../../src/services/storage/sql/SqlConnec
 import { countRows } from '../../../../src/services/storage/sql/statements';
 import type { Storage } from '../../../../src/services/storage/Storage';
 import { createRaceFixture } from '../../../fixtures/races';
+import { createReportFixture } from '../../../fixtures/reports';
 import { createTrackFixture } from '../../../fixtures/trackPoints';
 import { createSessionFixture, createWorkoutFixture } from '../../../fixtures/workouts';
 import { openSqlStorage, saveRecords } from '../../../support/storageRecords';
@@ -47,13 +48,7 @@ async function populateEveryTable(storage: Storage) {
     sessions: [createSessionFixture({ name: MARKER_TEXT })],
     tracks: { 'race-1': createTrackFixture(25_000) },
   });
-  await storage.reports.saveReport({
-    id: 'report-1',
-    raceIds: [],
-    sessionId: null,
-    createdAt: 0,
-    filePath: MARKER_TEXT,
-  });
+  await storage.reports.saveReport(createReportFixture('report-1', { filePath: MARKER_TEXT }));
   await storage.exportFiles.saveFilePath('text/csv', MARKER_TEXT);
 }
 

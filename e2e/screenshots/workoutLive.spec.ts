@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
 
-import type { Simulator } from '../../dev/simulator/createSimulator';
+import { createRest, createTimedEffort, repeatSteps } from '../../test/fixtures/steps';
 import { createWorkoutFixture } from '../../test/fixtures/workouts';
-import { createRest, createTimedEffort, repeatSteps } from '../../test/fixtures/workoutSteps';
-import { test, type AppDriver } from '../support/appFixture';
-
-declare const simulator: Simulator;
+import { test } from '../support/appFixture';
 
 const LONG_TEXT_WORKOUT = createWorkoutFixture({
   name: 'Wednesday morning aerobic power with the whole senior squads',
@@ -18,10 +15,6 @@ const LONG_TEXT_WORKOUT = createWorkoutFixture({
     createRest(60),
   ]),
 });
-
-async function scrollToEnd(app: AppDriver) {
-  await app.getText(/^Regatta rules/).scrollIntoViewIfNeeded();
-}
 
 test.beforeEach(({ app }) => app.openHome());
 
@@ -46,10 +39,7 @@ test('live guided workout', async ({ app }) => {
 });
 
 test('live workout with long texts, ended early', async ({ app, page }) => {
-  await page.evaluate(
-    (workout) => simulator.stores.services.storage.workouts.saveWorkout(workout),
-    LONG_TEXT_WORKOUT,
-  );
+  await app.saveWorkout(LONG_TEXT_WORKOUT);
   await app.openTab('Workouts');
   await page.getByRole('radio', { name: 'My workouts' }).click();
   await app.pressButton(/^Wednesday morning/);
@@ -73,7 +63,7 @@ test('live workout with long texts, ended early', async ({ app, page }) => {
   await app.waitForText('Ended early');
   await expect(app.getText(/^Couldn't save just now/)).not.toBeInViewport();
   await app.captureScreenshot('workout-summary-unsaved');
-  await scrollToEnd(app);
+  await app.scrollToEnd();
   await app.captureScreenshot('workout-summary-unsaved-end');
 });
 
@@ -86,7 +76,7 @@ test('workout summary', async ({ app, page }) => {
   await app.captureScreenshot('workout-summary');
   await page.getByLabel(/^Chart: Speed by time/).click();
   await app.captureScreenshot('workout-summary-chart');
-  await scrollToEnd(app);
+  await app.scrollToEnd();
   await app.captureScreenshot('workout-summary-end');
   await app.pressButton('Delete session');
   await app.captureScreenshot('workout-summary-delete');
