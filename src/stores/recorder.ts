@@ -19,7 +19,7 @@ export type RecorderDependencies = {
 };
 
 /** The rules of one kind of recording. */
-export type RecordingRules<State, Event, Entity> = {
+type RecordingRules<State, Event, Entity> = {
   tickIntervalMs: number;
   advanceState(state: State, event: Event | RecordingEvent): Transition<State>;
   isActive(state: State): boolean;
@@ -29,7 +29,7 @@ export type RecordingRules<State, Event, Entity> = {
 };
 
 /** `recording` is the active recording or the last one. `nowMs` is the time of the last tick. */
-export type RecorderState<State> = { recording: State | null; nowMs: number };
+type RecorderState<State> = { recording: State | null; nowMs: number };
 
 /** Connects a recording's rules to the GPS, the clock, the voice and the storage. */
 export type Recorder<State, Event, Entity extends StoredRecord> = StoreApi<RecorderState<State>> & {

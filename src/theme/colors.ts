@@ -1,6 +1,6 @@
 export type Accent = 'blue' | 'green' | 'red' | 'amber' | 'sky' | 'violet' | 'slate';
 
-export type AccentColors = {
+type AccentColors = {
   /** Text and icons on a screen, a card or `tint`. */
   text: string;
   /** Bars, dots and rings. Its contrast is too low for text. */

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Chart, TitledChart } from '../../domain/chart/types';
+import type { TitledChart } from '../../domain/chart/types';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -1,4 +1,4 @@
-export type InvalidBackupReason =
+type InvalidBackupReason =
   'empty' | 'tooLarge' | 'notBackup' | 'newerVersion' | 'truncated' | 'corrupt';
 
 export class InvalidBackupError extends Error {

@@ -2,7 +2,7 @@ import { maxIndex, minIndex, range } from 'd3-array';
 
 import type { ChartPoint } from './types';
 
-export const MAX_DRAWN_POINT_COUNT = 240;
+const MAX_DRAWN_POINT_COUNT = 240;
 
 /** Keeps both end points, and the lowest and the highest point of each bucket between them. */
 export function downsamplePoints(points: ChartPoint[]): ChartPoint[] {

@@ -7,7 +7,7 @@ import { PACING_PATTERN_LABELS } from '../race/labels';
 import { calculateTargetDeltaMs, getResultMs } from '../race/result';
 import { RACE_DISTANCES_M, SPLIT_INTERVALS_M, type RaceRecord } from '../race/types';
 
-export type DecimalSeparator = '.' | ',';
+type DecimalSeparator = '.' | ',';
 
 type Cell = string | number | null;
 type Column = [header: string, getCell: (race: RaceRecord) => Cell];

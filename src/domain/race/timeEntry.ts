@@ -9,7 +9,7 @@ const TIME_PATTERN = /^(?:(\d{1,3}):|(\d{0,2}))(\d\d)(?:[.,](\d*))?$/;
 const DOTTED_MINUTES_PATTERN = /^(\d\d(?=[.,]\d\d[.,])|[0-2]?\d)[.,](?=\d\d(?:[.,]|$))/;
 
 /** `timeMs` is null for empty text. `error` is shown to the user. */
-export type TimeEntry =
+type TimeEntry =
   { timeMs: number | null; error?: undefined } | { timeMs?: undefined; error: string };
 
 type TimeFormat = {

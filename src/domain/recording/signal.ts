@@ -21,7 +21,7 @@ const GPS_LOST_ANNOUNCEMENT: Announcement = {
   haptic: 'warning',
 };
 
-export type SignalStatus = 'available' | 'lost' | 'prolongedLoss';
+type SignalStatus = 'available' | 'lost' | 'prolongedLoss';
 
 /** The GPS state that races and workouts share. */
 export type SignalState = {

@@ -9,7 +9,7 @@ import {
   type DeltaColumn,
 } from '../race/analysis/splitComparison';
 import { describeMissingSplits, SPLIT_DELTA_EXPLANATION } from '../race/labels';
-import type { RaceRecord, Split } from '../race/types';
+import type { RaceRecord } from '../race/types';
 import {
   renderCaption,
   renderDelta,

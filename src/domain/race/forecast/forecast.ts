@@ -37,7 +37,7 @@ export const EMPTY_PACE_WINDOW: PaceWindow = {
   timeFraction: 0,
 };
 
-export type ForecastInput = {
+type ForecastInput = {
   config: { distanceM: RaceDistanceM; pacingProfile: PacingProfile };
   progress: Progress;
   paceWindow: PaceWindow;

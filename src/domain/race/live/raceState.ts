@@ -7,7 +7,7 @@ import type { PacingProfile } from '../forecast/pacingProfile';
 import type { PaceSource, Race, RaceRecord, RaceStatus, StartMode, UpdateMode } from '../types';
 import { INITIAL_START_DETECTOR, type StartDetector } from './startDetector';
 
-export const COUNTDOWN_DURATIONS_MS: Partial<Record<StartMode, number>> = {
+const COUNTDOWN_DURATIONS_MS: Partial<Record<StartMode, number>> = {
   countdown5: 5000,
   countdown15: 15_000,
   countdown30: 30_000,

@@ -7,7 +7,7 @@ import { addStepTitles, type TitledStep } from './stepTitle';
 
 export const START_COUNTDOWN_MS = 5000;
 
-export type WorkoutConfig = Pick<
+type WorkoutConfig = Pick<
   WorkoutSession,
   'id' | 'workoutId' | 'name' | 'focus' | 'steps' | 'boatClass'
 >;

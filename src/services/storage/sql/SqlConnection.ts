@@ -10,7 +10,7 @@ export interface SqlDatabase {
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }
 
-export type SqlTask<Result> = (database: SqlDatabase) => Promise<Result>;
+type SqlTask<Result> = (database: SqlDatabase) => Promise<Result>;
 
 /** Gives a task exclusive use of the database. */
 export interface SqlConnection {
