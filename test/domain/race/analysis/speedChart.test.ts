@@ -17,7 +17,7 @@ it('extends the speed axis to a distant target', () => {
 it('draws the best race only as far as an aborted race went', () => {
   const { chart } = createSpeedChart(createAbortedRaceFixture(), createRaceFixture(), 'kmh')!;
 
-  expect(chart.comparisonSeries?.[0]?.points.at(-1)).toEqual({ x: 287.5, y: 4 });
+  expect(chart.comparisonSeries?.points.at(-1)).toEqual({ x: 287.5, y: 4 });
 });
 
 it('returns null for a race aborted before 50 m', () => {
