@@ -12,7 +12,7 @@ export type SpeechOutcome = 'spoken' | 'failed' | 'skipped';
 type Entry = { announcement: Announcement; resolve: (outcome: SpeechOutcome) => void };
 type Utterance = Entry & { deadlineMs: number; cancelTimeout: () => void };
 
-/** Speaks one announcement at a time, and holds the audio session only while it has any. */
+/** Speaks one announcement at a time, and holds the audio session until the queue is empty. */
 export type AnnouncementQueue = {
   /** Plays the haptic cue, and speaks the text if voice is enabled. Never rejects. */
   enqueueAnnouncement(announcement: Announcement): Promise<SpeechOutcome>;

@@ -60,7 +60,6 @@ export function ListRow({
     <Touchable
       aria-label={value === undefined ? title : `${title}, ${value}`}
       accessibilityHint={description}
-
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -49,7 +49,7 @@ function classifySignal(gapMs: number): SignalStatus {
 
 /**
  * Returns the samples that `fix` produces. Any sample ends a loss of signal. `crossesBoundary`
- * means that a measured interval began after the last sample, so earlier drift is discarded.
+ * means that a race, step or pause began after the last sample, so earlier drift is discarded.
  */
 export function applyFixToTracker<State extends SignalState>(
   state: State,
