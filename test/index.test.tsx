@@ -18,16 +18,19 @@ jest.mock('react-native-pdf-renderer', () =>
   jest.requireActual('react-native-pdf-renderer/dist/mock'),
 );
 
+// These calls occur once, at import, and mock calls are cleared after each test.
+const [RootComponent] = jest.mocked(registerRootComponent).mock.lastCall!;
+const taskDefinitions = jest.mocked(defineTask).mock.calls;
+const preventAutoHideCallCount = jest.mocked(SplashScreen.preventAutoHideAsync).mock.calls.length;
+
 it('defines the location task without rendering, as a headless launch requires', () => {
-  expect(defineTask).toHaveBeenCalledWith('splitwater-location', expect.any(Function));
+  expect(taskDefinitions).toEqual([['splitwater-location', expect.any(Function)]]);
 });
 
 it('holds the splash screen until the app has started on the phone services', async () => {
-  const [RootComponent] = jest.mocked(registerRootComponent).mock.lastCall!;
-
   render(<RootComponent />);
 
-  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
+  expect(preventAutoHideCallCount).toBe(1);
   expect(SplashScreen.hide).not.toHaveBeenCalled();
   await screen.findByText('Welcome to Splitwater');
   expect(SplashScreen.hide).toHaveBeenCalled();

@@ -29,3 +29,6 @@ beforeEach(() => {
 
 // A test that expects console output replaces the mock implementation.
 afterEach(() => expect(consoleMessages).toEqual([]));
+
+// React Native's mocks record every render, which retains about 20 MB for each screen test.
+afterEach(() => jest.clearAllMocks());

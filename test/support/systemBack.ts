@@ -7,9 +7,9 @@ import { advanceTime } from './renderApp';
 export function mockSystemBack() {
   const handlers = new Set<() => unknown>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-    const callback = () => handler({ type: 'hardwareBackPress', timeStamp: 0 });
-    handlers.add(callback);
-    return { remove: () => handlers.delete(callback) };
+    const invokeHandler = () => handler({ type: 'hardwareBackPress', timeStamp: 0 });
+    handlers.add(invokeHandler);
+    return { remove: () => handlers.delete(invokeHandler) };
   });
   return async () => {
     act(() => void [...handlers].reverse().some((handler) => handler()));

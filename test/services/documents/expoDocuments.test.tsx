@@ -41,7 +41,6 @@ async function readText(file: PickedFile, offset: number, byteCount: number) {
 }
 
 beforeEach(async () => {
-  jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'ios');
   jest.mocked(printToFileAsync).mockImplementation(async (options) => ({
     uri: writeFile(new File(Paths.cache, 'Print/output.pdf'), options!.html!).uri,

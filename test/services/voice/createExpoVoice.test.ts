@@ -20,7 +20,6 @@ function createInitializingVoice() {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'ios');
 });
 
