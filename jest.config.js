@@ -22,4 +22,6 @@ module.exports = {
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   // The first render of <App> in a worker transpiles React Native when the cache is empty.
   testTimeout: 120_000,
+  // Each test file loads React Native again, so a single worker would exhaust Node's heap.
+  workerIdleMemoryLimit: '1GB',
 };
