@@ -15,6 +15,7 @@ export const browserDevice: Device = {
   setThemeMode: () => undefined,
   openSystemSettings: showSettingsHint,
   openLocationSettings: showSettingsHint,
+  isInBackground: () => document.hidden,
   addForegroundListener(listener) {
     window.addEventListener('focus', listener);
     return () => window.removeEventListener('focus', listener);

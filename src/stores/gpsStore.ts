@@ -50,13 +50,18 @@ export function createGpsStore({ location, clock, device }: Services): GpsStore 
   }));
   const recordingListeners = new Set<FixListener>();
   let screenCount = 0;
+  let hasResumedSinceLastFix = false;
   let timeline = createTimeline(readClock());
   let recentFixes: ValidFix[] = [];
   let cancelExpiryTimeout: (() => void) | undefined;
   let cancelAccessCheck: (() => void) | undefined;
 
   function readClock(): ClockReading {
-    return { epochMs: clock.getEpochMs(), monotonicMs: clock.getMonotonicMs() };
+    return {
+      epochMs: clock.getEpochMs(),
+      monotonicMs: clock.getMonotonicMs(),
+      wasInBackground: hasResumedSinceLastFix || device.isInBackground(),
+    };
   }
 
   function getNowMs(): number {
@@ -87,6 +92,7 @@ export function createGpsStore({ location, clock, device }: Services): GpsStore 
   function handleReadings(readings: LocationReading[]): void {
     const batch = mapReadings(timeline, readings, readClock(), recordingListeners.size > 0);
     timeline = batch.timeline;
+    if (batch.fixes.length > 0) hasResumedSinceLastFix = false;
     recentFixes = recentFixes.concat(batch.fixes.filter(isValidFix));
     updateStatus();
     recordingListeners.forEach((listener) => listener(batch.fixes));
@@ -131,6 +137,7 @@ export function createGpsStore({ location, clock, device }: Services): GpsStore 
   }
 
   function handleForeground(): void {
+    hasResumedSinceLastFix = true;
     // The monotonic clock stops during sleep, so fixes from before it can still seem current.
     if (recordingListeners.size === 0) recentFixes = [];
     updateStatus();

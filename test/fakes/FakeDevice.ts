@@ -8,6 +8,7 @@ export class FakeDevice implements Device {
   haptics: HapticCue[] = [];
   isKeptAwake = false;
   createId = randomUUID;
+  isInBackground = jest.fn(() => false);
   setThemeMode = jest.fn();
   openSystemSettings = jest.fn();
   openLocationSettings = jest.fn();

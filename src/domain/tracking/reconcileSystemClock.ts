@@ -12,11 +12,13 @@ import {
 
 const NOMINAL_FIX_INTERVAL_MS = 1000;
 const MIN_CLOCK_CHANGE_MS = 100;
-/** At rest, distance cannot distinguish sleep from a clock change. A smaller jump is sleep. */
-const MIN_CLOCK_CHANGE_AT_REST_MS = 5000;
 
 /** Tests whether the longest interval between fixes exceeds the boat's movement by `jumpMs`. */
-function hasTimestampJump({ timeline, fixes }: MappedBatch, jumpMs: number): boolean {
+function hasTimestampJump(
+  { timeline, fixes }: MappedBatch,
+  jumpMs: number,
+  wasInBackground: boolean,
+): boolean {
   const sequence = sort([...timeline.lastFixes.slice(-1), ...fixes], (fix) => fix.timeMs);
   const fromIndex = maxIndex(pairs(sequence), ([from, to]) => to.timeMs - from.timeMs);
   const [from, to] = sequence.slice(fromIndex);
@@ -24,7 +26,8 @@ function hasTimestampJump({ timeline, fixes }: MappedBatch, jumpMs: number): boo
 
   const earlierFix = sequence[fromIndex - 1] ?? timeline.lastFixes[0] ?? from;
   const speedMps = getReportedSpeedMps(from) ?? calculateImpliedSpeedMps(earlierFix, from);
-  if (speedMps < MIN_MOVING_SPEED_MPS && jumpMs < MIN_CLOCK_CHANGE_AT_REST_MS) return false;
+  // At rest there is no movement to compare with, but a device in the foreground cannot sleep.
+  if (speedMps < MIN_MOVING_SPEED_MPS) return !wasInBackground;
 
   const travelMs = (1000 * calculateDistanceM(from, to)) / Math.max(speedMps, MIN_MOVING_SPEED_MPS);
   const excessMs = to.timeMs - from.timeMs - Math.max(travelMs, NOMINAL_FIX_INTERVAL_MS);
@@ -48,7 +51,7 @@ export function reconcileSystemClock(batch: MappedBatch, clock: ClockReading): M
   if (!hasProviderFollowed) return batch;
 
   const timeline = { ...batch.timeline, systemOffsetMs };
-  if (changeMs > 0 && !hasTimestampJump(batch, changeMs)) {
+  if (changeMs > 0 && !hasTimestampJump(batch, changeMs, clock.wasInBackground)) {
     return { timeline: { ...timeline, sleepMs: timeline.sleepMs + changeMs }, fixes };
   }
   return shiftProvider({ timeline, fixes }, -changeMs, nowMs);

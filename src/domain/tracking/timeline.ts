@@ -2,7 +2,12 @@ import type { Fix, LocationReading } from './types';
 
 export const MAX_FUTURE_MS = 1000;
 
-export type ClockReading = { epochMs: number; monotonicMs: number };
+export type ClockReading = {
+  epochMs: number;
+  monotonicMs: number;
+  /** The app was in the background at some time since the last fix. */
+  wasInBackground: boolean;
+};
 
 /** Consecutive batches whose newest fixes were equally old on arrival. */
 type AgeSeries = { batchCount: number; ageMs: number; timeMs: number; isDiscontinuity: boolean };

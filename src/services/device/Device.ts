@@ -12,6 +12,7 @@ export interface Device {
   openSystemSettings(): void;
   /** Opens the system's location switch where the platform allows it, otherwise the app's page. */
   openLocationSettings(): void;
+  isInBackground(): boolean;
   /** Calls `listener` whenever the app returns to the foreground. Returns the unsubscriber. */
   addForegroundListener(listener: () => void): () => void;
 }

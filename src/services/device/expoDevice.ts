@@ -41,6 +41,7 @@ export const expoDevice: Device = {
         ? Linking.sendIntent(LOCATION_SETTINGS_INTENT)
         : Linking.openSettings(),
     ),
+  isInBackground: () => AppState.currentState === 'background',
 
   addForegroundListener(listener) {
     const subscription = AppState.addEventListener('change', (appState) => {
